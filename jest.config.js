@@ -1,0 +1,61 @@
+// These packages ship ES modules or Flow types, which Jest must transform.
+const TRANSFORMED_PACKAGES = [
+  '(jest-)?react-native',
+  '@react-native',
+  '@react-navigation',
+  'expo',
+  '@expo',
+  '@gorhom',
+  '@noble',
+  '@reduxjs',
+  '@scure',
+  '@sentry',
+  '@shopify',
+  'gifted-charts-core',
+  'immer',
+  'node-pg-migrate',
+  'react-error-boundary',
+  'react-redux',
+  'standard-navigation',
+];
+const DEVICE_ADAPTER_TESTS = '<rootDir>/src/infrastructure/device/';
+
+const sharedOptions = {
+  modulePathIgnorePatterns: ['<rootDir>/build/'],
+  transformIgnorePatterns: [`/node_modules/(?!(${TRANSFORMED_PACKAGES.join('|')}))`],
+};
+
+function createPhoneProject(platform) {
+  return {
+    ...sharedOptions,
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    resolver: 'react-native-worklets/jest/resolver',
+    setupFiles: [
+      'react-native-gesture-handler/jestSetup',
+      '<rootDir>/test/support/removeApisMissingInHermes.ts',
+    ],
+    setupFilesAfterEnv: ['<rootDir>/test/support/setUpNativeMocks.ts'],
+    testMatch: ['<rootDir>/src/**/*.test.tsx', `${DEVICE_ADAPTER_TESTS}**/*.test.ts`],
+  };
+}
+
+module.exports = {
+  testTimeout: 60_000,
+  workerIdleMemoryLimit: '1500MB',
+  projects: [
+    {
+      ...sharedOptions,
+      displayName: 'node',
+      testMatch: ['<rootDir>/{src,dev,bench,plugins}/**/*.test.ts'],
+      testPathIgnorePatterns: ['/node_modules/', DEVICE_ADAPTER_TESTS],
+    },
+    {
+      ...sharedOptions,
+      displayName: 'server',
+      testMatch: ['<rootDir>/server/**/*.test.ts'],
+    },
+    createPhoneProject('ios'),
+    createPhoneProject('android'),
+  ],
+};
