@@ -1,0 +1,21 @@
+import type { IsoMonth } from '../calendar/IsoMonth';
+import type { Cents, CurrencyCode } from '../money/Cents';
+
+export interface MonthArchive {
+  month: IsoMonth;
+  /** `open` after Reopen. */
+  state: 'open' | 'archived';
+  /** Milliseconds since the epoch. */
+  closedAt: number;
+  /** The month's `MonthlyReport` as JSON. */
+  snapshotJson: string;
+  /** `archives/<uuid>.zip`, relative to the document directory. The file is immutable. */
+  zipPath: string | null;
+  /** The remaining fields repeat snapshot values, so that lists and totals need not parse it. */
+  currency: CurrencyCode;
+  grandTotal: Cents;
+  /** The month's mileage amount. */
+  archivedAmount: Cents;
+  /** The `imagePath` of every receipt in the snapshot. */
+  receiptPaths: string[];
+}

@@ -1,0 +1,5 @@
+/** Identifies a day type or a shortcut: the two kinds of template that fill in a day. */
+export interface DayTemplate {
+  kind: 'dayType' | 'shortcut';
+  id: string;
+}

@@ -1,0 +1,11 @@
+export const MAX_IMPORT_FILE_MEGABYTES = 25;
+export const MAX_FILES_PER_IMPORT = 50;
+export const MAX_RECEIPTS_PER_MONTH = 500;
+export const MAX_NAME_LENGTH = 120;
+export const MAX_NOTE_LENGTH = 2_000;
+export const MAX_AMOUNT_CENTS = 999_999_999;
+export const MAX_KM_PER_DAY = 5_000;
+export const MAX_KM_PER_YEAR = MAX_KM_PER_DAY * 366;
+export const MAX_RATE_PER_KM = 9_999;
+export const MAX_HOURS_PER_DAY = 24;
+export const HOURS_STEP = 0.25;
