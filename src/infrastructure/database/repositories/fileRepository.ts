@@ -1,0 +1,22 @@
+import { and, desc, eq, isNull } from 'drizzle-orm';
+import type { Session } from '../Database';
+import { monthArchives, receipts } from '../schema';
+
+/** Returns the relative path of every file that a receipt or an archive uses, newest receipts first. */
+export async function listReferencedPaths(session: Session): Promise<string[]> {
+  const receiptRows = await session.orm
+    .select({ imagePath: receipts.imagePath })
+    .from(receipts)
+    .where(isNull(receipts.deletedAt))
+    .orderBy(desc(receipts.month), desc(receipts.order));
+  const archiveRows = await session.orm
+    .select({ zipPath: monthArchives.zipPath, receiptPaths: monthArchives.receiptPaths })
+    .from(monthArchives)
+    .where(and(eq(monthArchives.state, 'archived'), isNull(monthArchives.deletedAt)))
+    .orderBy(desc(monthArchives.month));
+  const paths = [
+    ...receiptRows.map((row) => row.imagePath),
+    ...archiveRows.flatMap((row) => [...row.receiptPaths, row.zipPath]),
+  ];
+  return [...new Set(paths)].filter((path) => path !== null);
+}

@@ -1,0 +1,36 @@
+import { and, between, eq, isNull } from 'drizzle-orm';
+import type { IsoDate } from '../../../domain/calendar/IsoDate';
+import type { IsoMonth } from '../../../domain/calendar/IsoMonth';
+import type { DayEntry } from '../../../domain/day/DayEntry';
+import type { Receipt } from '../../../domain/receipt/Receipt';
+import { compareReceipts } from '../../../domain/receipt/compareReceipts';
+import type { Session } from '../Database';
+import { listRecords } from '../readRecords';
+import { dayEntries, monthArchives, receipts } from '../schema';
+
+/** Returns the non-empty days from `firstDate` to `lastDate` inclusive, in date order. */
+export function listDaysBetween(
+  session: Session,
+  firstDate: IsoDate,
+  lastDate: IsoDate,
+): Promise<DayEntry[]> {
+  return listRecords(session, 'dayEntry', { where: between(dayEntries.date, firstDate, lastDate) });
+}
+
+export function listMonthDays(session: Session, month: IsoMonth): Promise<DayEntry[]> {
+  return listDaysBetween(session, `${month}-01`, `${month}-31`);
+}
+
+/** Returns the receipts claimed in `month`, in report order. */
+export async function listMonthReceipts(session: Session, month: IsoMonth): Promise<Receipt[]> {
+  const monthReceipts = await listRecords(session, 'receipt', { where: eq(receipts.month, month) });
+  return monthReceipts.sort(compareReceipts);
+}
+
+export async function listArchivedMonths(session: Session): Promise<IsoMonth[]> {
+  const rows = await session.orm
+    .select({ month: monthArchives.month })
+    .from(monthArchives)
+    .where(and(eq(monthArchives.state, 'archived'), isNull(monthArchives.deletedAt)));
+  return rows.map((row) => row.month);
+}
