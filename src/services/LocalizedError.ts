@@ -1,0 +1,13 @@
+import type { ParseKeys } from 'i18next';
+
+/** An expected failure. The user sees the translation of `messageKey` with `values` inserted. */
+export class LocalizedError extends Error {
+  readonly messageKey: ParseKeys;
+  readonly values: Record<string, string | number>;
+
+  constructor(messageKey: ParseKeys, values: Record<string, string | number> = {}) {
+    super(messageKey);
+    this.messageKey = messageKey;
+    this.values = values;
+  }
+}
