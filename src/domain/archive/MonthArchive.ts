@@ -19,3 +19,9 @@ export interface MonthArchive {
   /** The `imagePath` of every receipt in the snapshot. */
   receiptPaths: string[];
 }
+
+/** What a list of archived months shows. */
+export type ArchiveSummary = Pick<
+  MonthArchive,
+  'month' | 'closedAt' | 'currency' | 'grandTotal' | 'archivedAmount'
+>;

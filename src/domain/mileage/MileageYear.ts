@@ -1,4 +1,4 @@
-import type { IsoMonth } from '../calendar/IsoMonth';
+import { toIsoMonth, type IsoMonth } from '../calendar/IsoMonth';
 import type { Cents } from '../money/Cents';
 
 export interface MileageYear {
@@ -7,4 +7,9 @@ export interface MileageYear {
   startMonth: IsoMonth;
   startingKm: number;
   startingReimbursed: Cents;
+}
+
+/** Returns the starting values of a year for which the user has set none. */
+export function createDefaultMileageYear(year: number): MileageYear {
+  return { year, startMonth: toIsoMonth(year, 1), startingKm: 0, startingReimbursed: 0 };
 }

@@ -1,0 +1,26 @@
+import { and, between, desc, eq, isNull } from 'drizzle-orm';
+import type { ArchiveSummary, MonthArchive } from '../../../domain/archive/MonthArchive';
+import type { IsoMonth } from '../../../domain/calendar/IsoMonth';
+import type { Session } from '../Database';
+import { findRecord } from '../readRecords';
+import { monthArchives } from '../schema';
+
+/** Returns the archive of `month`, unless the month was never archived or has been reopened. */
+export async function findClosedArchive(
+  session: Session,
+  month: IsoMonth,
+): Promise<MonthArchive | undefined> {
+  const archive = await findRecord(session, 'monthArchive', month);
+  return archive?.state === 'archived' ? archive : undefined;
+}
+
+/** Returns the archived months of `year`, or of all years, newest first. It reads no snapshot. */
+export function listArchiveSummaries(session: Session, year?: number): Promise<ArchiveSummary[]> {
+  const { month, closedAt, currency, grandTotal, archivedAmount, state, deletedAt } = monthArchives;
+  const isInYear = year === undefined ? undefined : between(month, `${year}-01`, `${year}-12`);
+  return session.orm
+    .select({ month, closedAt, currency, grandTotal, archivedAmount })
+    .from(monthArchives)
+    .where(and(isInYear, eq(state, 'archived'), isNull(deletedAt)))
+    .orderBy(desc(month));
+}
