@@ -9,6 +9,8 @@ export interface ReceiptSuggestion {
   merchant: string | null;
   date: IsoDate | null;
   amount: Cents | null;
+  /** The currency of `amount`, when the receipt names it. */
+  currency: CurrencyCode | null;
   categoryId: string | null;
   /** The merchant as read from the file, before a correction rule applied. */
   recognizedMerchant: string | null;

@@ -1,0 +1,140 @@
+import { createKeywordPattern } from '../text/createKeywordPattern';
+
+export const AMOUNT_DUE = createKeywordPattern({
+  en: `grand total, amount due, total due, balance due, to pay, payable, amount paid, total paid,
+    rounded total, total rounded, nett total, net total, invoice total, order total`,
+  fr: 'à payer, à régler, montant dû, total dû, total ttc, montant ttc, total facture',
+  de: 'zu zahlen, zahlbetrag, endbetrag, endsumme, gesamtbetrag, gesamtsumme, rechnungsbetrag',
+  es: 'a pagar, a abonar, importe total, total factura',
+  pt: 'a pagar, valor total, total pago',
+  ro: 'de plată, total lei',
+  ru: 'к оплате, итог, итого',
+  uk: 'до сплати, до оплати',
+  bg: 'обща сума, за плащане',
+});
+
+export const TOTAL = createKeywordPattern({
+  common: 'total, tot',
+  en: 'amount, amt, balance, ttl',
+  fr: 'montant, somme, ttc',
+  de: 'summe, gesamt, betrag, brutto',
+  es: 'importe',
+  pt: 'valor, montante',
+  ro: 'suma',
+  ru: 'всего, сумма',
+  uk: 'сума, всього, разом',
+  bg: 'сума, общо, всичко, тотал',
+});
+
+export const SUBTOTAL = createKeywordPattern({
+  common: 'sub total',
+  en: 'excl, excluding, before tax, pre tax, taxable',
+  fr: 'sous total, ht, h.t, hors tax',
+  de: 'zwischensumme, netto, ohne mwst, exkl',
+  es: 'base imponible, sin iva',
+  pt: 'sem iva, incidência',
+  ro: 'fără tva',
+  ru: 'подытог, без ндс',
+  uk: 'підсумок, без пдв',
+  bg: 'междинна, данъчна основа, без ддс',
+});
+
+export const TAX = createKeywordPattern({
+  en: 'tax, taxes, sales tax, total tax, tax total, vat, gst, hst, pst',
+  fr: 'tva, t.v.a, taxe, tps, tvq',
+  de: 'mwst, ust, steuer',
+  es: 'iva, i.v.a, impuesto, cuota',
+  pt: 'iva, imposto, tributos, trib, icms',
+  ro: 'tva',
+  ru: 'ндс, налог',
+  uk: 'пдв, податок, акциз',
+  bg: 'ддс, данък',
+});
+
+export const INCLUDING = createKeywordPattern({
+  common: 'incl, inc, inclu',
+  en: 'with, after',
+  fr: 'ttc, compris',
+  de: 'inkl, inklusive',
+  es: 'con iva',
+  pt: 'com iva',
+  ro: 'cu tva',
+  ru: 'с ндс',
+  uk: 'з пдв',
+  bg: 'с ддс',
+});
+
+export const CASH = createKeywordPattern({
+  en: 'cash, tender, cash tend, received',
+  fr: 'espèce, reçu, liquide',
+  de: 'bar, bargeld, barzahlung, gegeben, geg',
+  es: 'efectivo, entregado, entrega, contado, metálico',
+  pt: 'dinheiro, numerário, entregue, recebido',
+  ro: 'numerar',
+  ru: 'наличн, получено',
+  uk: 'готівк, отримано',
+  bg: 'в брой',
+});
+
+export const CARD = createKeywordPattern({
+  common: 'visa, master, maestro, amex, american express, debit, credit, paypal, emv, contactless',
+  en: 'card, paid, payment, discover, eftpos',
+  fr: 'carte, cb, bancaire, chèque, paiement, règlement, payé',
+  de: 'karte, girocard, ec, unbar, bezahlt',
+  es: 'tarjeta, tarj, pagado',
+  pt: 'cartão, multibanco, mb way, pix, pago',
+  ro: 'card, plătit',
+  ru: 'безнал, карта, картой, электронными, оплата',
+  uk: 'безготівк, картк',
+  bg: 'карта, дебитна, кредитна',
+});
+
+export const CHANGE = createKeywordPattern({
+  en: 'change, cash back',
+  fr: 'rendu, à rendre, monnaie',
+  de: 'rückgeld, zurück, wechselgeld, retourgeld',
+  es: 'cambio, vuelto, a devolver, devolución',
+  pt: 'troco',
+  ro: 'rest',
+  ru: 'сдача',
+  uk: 'решта, здача',
+  bg: 'ресто',
+});
+
+export const ROUNDING = createKeywordPattern({
+  en: 'round, adj, adjust, rnd',
+  fr: 'arrondi',
+  de: 'rundung',
+  es: 'redondeo',
+  pt: 'arredond',
+  ro: 'rotunjire',
+  ru: 'округл',
+  uk: 'заокругл',
+  bg: 'закръгл',
+});
+
+export const TIP = createKeywordPattern({
+  en: 'tip, tips, gratuity',
+  fr: 'pourboire',
+  de: 'trinkgeld',
+  es: 'propina',
+  pt: 'gorjeta',
+  ro: 'bacșiș',
+  ru: 'чаевые',
+  uk: 'чайові',
+  bg: 'бакшиш',
+});
+
+/** Savings, loyalty balances, counts and share capital: figures that nobody pays. */
+export const UNRELATED = createKeywordPattern({
+  common: 'capital, bonus, promo, coupon',
+  en: 'discount, disc, saving, saved, you save, points, qty, quantity, remaining, new balance',
+  fr: 'remise, réduction, économi, avantage, fidélité, cagnot, solde, cumul, éligible',
+  de: 'rabatt, nachlass, gespart, ersparnis, sie sparen, punkte, guthaben',
+  es: 'descuento, dto, ahorr, puntos, saldo',
+  pt: 'desconto, poupa, poupou, pontos, acumul, itens',
+  ro: 'reducere, economisit, puncte',
+  ru: 'скидк, бонус, баллы, баллов, баланс',
+  uk: 'знижк, балів, балами',
+  bg: 'отстъпк, спести, точки, курс',
+});

@@ -1,0 +1,32 @@
+const LOWER_CASE_WORDS = new Set(
+  `and of the at à au aux de des du en et la le les sur am an der im und von zum zur
+  del el los las y da das do dos e din și и на та і`.split(/\s+/),
+);
+const FIXED_SPELLINGS = `GmbH mbH GbR oHG AG KG UG SA SAS SASU SARL EURL SLU Ltd Sdn Bhd Pty Mr Mrs
+  Dr St ООД ЕООД АД ЕАД АЗС USA UK II III`.split(/\s+/);
+const WORD = /\p{L}+/gu;
+const VOWEL = /[aeiouyаеиоуыэюяієъ]/;
+
+function formatWord(word: string, offset: number, name: string): string {
+  const fixedSpelling = FIXED_SPELLINGS.find((spelling) => spelling.toLowerCase() === word);
+  if (fixedSpelling) {
+    return fixedSpelling;
+  }
+  const previousCharacter = name.charAt(offset - 1);
+  const nextCharacter = name.charAt(offset + word.length);
+  const isPossessive = word === 's' && /['’]/.test(previousCharacter);
+  const isElision = offset > 0 && /^[dl]['’]$/.test(word + nextCharacter);
+  const isInnerWord = previousCharacter === ' ' && nextCharacter === ' ';
+  if (isPossessive || isElision || (isInnerWord && LOWER_CASE_WORDS.has(word))) {
+    return word;
+  }
+  const isAcronym = !VOWEL.test(word.normalize('NFD'));
+  return isAcronym ? word.toUpperCase() : word.charAt(0).toUpperCase() + word.slice(1);
+}
+
+/** Converts a name printed in capitals to title case. Any other spelling is the merchant's own. */
+export function formatMerchantName(name: string): string {
+  const upperCaseCount = name.match(/\p{Lu}/gu)?.length ?? 0;
+  const lowerCaseCount = name.match(/\p{Ll}/gu)?.length ?? 0;
+  return upperCaseCount > lowerCaseCount ? name.toLowerCase().replace(WORD, formatWord) : name;
+}

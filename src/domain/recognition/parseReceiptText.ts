@@ -1,0 +1,32 @@
+import type { IsoDate } from '../calendar/IsoDate';
+import type { BuiltInCategoryId } from '../catalog/Category';
+import type { Cents, CurrencyCode } from '../money/Cents';
+import type { RecognitionOptions } from './RecognitionOptions';
+import { findTotalAmount } from './amount/findTotalAmount';
+import { findCategoryId } from './category/findCategoryId';
+import { findCurrency } from './currency/findCurrency';
+import { findPurchaseDate } from './date/findPurchaseDate';
+import { findMerchant } from './merchant/findMerchant';
+import { splitIntoLines } from './text/ReceiptLine';
+
+/** A field that cannot be read is `null`. */
+export interface ParsedReceipt {
+  merchant: string | null;
+  date: IsoDate | null;
+  amount: Cents | null;
+  categoryId: BuiltInCategoryId | null;
+  currency: CurrencyCode | null;
+}
+
+/** Reads the fields of a receipt from `blocks`, each of which holds one line of text or several. */
+export function parseReceiptText(blocks: string[], options: RecognitionOptions): ParsedReceipt {
+  const lines = splitIntoLines(blocks);
+  const merchant = findMerchant(lines);
+  return {
+    merchant,
+    date: findPurchaseDate(lines, options),
+    amount: findTotalAmount(lines),
+    categoryId: findCategoryId(lines, merchant),
+    currency: findCurrency(lines),
+  };
+}
