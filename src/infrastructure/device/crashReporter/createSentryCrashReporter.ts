@@ -3,16 +3,6 @@ import Constants from 'expo-constants';
 import type { CrashReporter } from './CrashReporter';
 import { sanitizeErrorEvent } from './sanitizeErrorEvent';
 
-/** Returns the names under which Sentry's build step uploads the source maps. */
-function getReleaseOptions(): { release: string; dist: string } {
-  const { android, version } = Constants.expoConfig ?? {};
-  // app.config.ts gives both platforms the same application id and build number.
-  return {
-    release: `${android?.package}@${version}+${android?.versionCode}`,
-    dist: String(android?.versionCode),
-  };
-}
-
 /** Also reports uncaught errors and unhandled rejections. Does nothing when `dsn` is empty. */
 export function createSentryCrashReporter(dsn: string): CrashReporter {
   if (dsn === '') {
@@ -21,7 +11,7 @@ export function createSentryCrashReporter(dsn: string): CrashReporter {
 
   Sentry.init({
     dsn,
-    ...getReleaseOptions(),
+    release: `mensio@${Constants.expoConfig?.version}`,
     // The native SDK bypasses beforeSend, adds an installation id and caches events on disk.
     enableNative: false,
     // The default integrations add breadcrumbs, sessions and the device name.

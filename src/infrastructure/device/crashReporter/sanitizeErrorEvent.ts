@@ -32,9 +32,15 @@ export function sanitizeErrorEvent(event: ErrorEvent): ErrorEvent {
     level: event.level,
     platform: 'javascript',
     release: event.release,
-    dist: event.dist,
     environment: event.environment,
     contexts: { os: { name: Platform.OS, version: String(Platform.Version) } },
     exception: { values: event.exception?.values?.map(sanitizeException) },
+    debug_meta: {
+      images: event.debug_meta?.images?.map((image) => ({
+        type: 'sourcemap',
+        code_file: BUNDLE_FILE_NAME,
+        debug_id: image.debug_id,
+      })),
+    },
   };
 }
