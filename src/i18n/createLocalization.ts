@@ -21,12 +21,15 @@ export interface Localization extends Formatters {
   formatDistance(km: number): string;
 }
 
-export function createLocalization(language: Language, deviceLocale: DeviceLocale): Localization {
+export function createLocalization(
+  language: Language,
+  deviceLocale: DeviceLocale,
+  // The regional tag selects the plural rules: pt-PT treats zero as plural and pt does not.
+  t: TFunction = i18n.getFixedT(DEFAULT_LOCALES[language]),
+): Localization {
   const usesDeviceLocale = deviceLocale.languageCode === language;
   const locale = usesDeviceLocale ? deviceLocale.languageTag : DEFAULT_LOCALES[language];
   const formatters = createFormatters(locale);
-  // The regional tag selects the plural rules: pt-PT treats zero as plural and pt does not.
-  const t = i18n.getFixedT(DEFAULT_LOCALES[language]);
   return {
     ...formatters,
     language,

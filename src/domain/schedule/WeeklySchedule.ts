@@ -5,3 +5,8 @@ export interface WeeklySchedule {
   /** Seven entries indexed by `WeekdayIndex`; `null` for a day off. */
   templates: (DayTemplate | null)[];
 }
+
+export const EMPTY_WEEKLY_SCHEDULE: WeeklySchedule = {
+  id: 'default',
+  templates: [null, null, null, null, null, null, null],
+};
