@@ -1,0 +1,9 @@
+import { createContext } from 'react';
+import type { DeviceAdapters } from '../infrastructure/device/DeviceAdapters';
+import { useRequiredContext } from './useRequiredContext';
+
+export const AdaptersContext = createContext<DeviceAdapters | null>(null);
+
+export function useAdapters(): DeviceAdapters {
+  return useRequiredContext(AdaptersContext, 'AdaptersContext');
+}

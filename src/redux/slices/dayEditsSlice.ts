@@ -1,0 +1,39 @@
+import { createSlice, original, type PayloadAction } from '@reduxjs/toolkit';
+import type { IsoDate } from '../../domain/calendar/IsoDate';
+import type { DayEntry } from '../../domain/day/DayEntry';
+
+/** The unsaved state of one day. */
+export interface DayEdit {
+  /** Holds the last valid value of each numeric field. */
+  day: DayEntry;
+  /** The hours as typed, by category id. */
+  hoursTexts: Record<string, string>;
+  /** The distance as typed, or `null` when the field shows `day.km`. */
+  distanceText: string | null;
+}
+
+const initialState: Record<IsoDate, DayEdit> = {};
+
+/** Keeps edits outside the editor, so that they survive a failed write or a failed render. */
+export const dayEditsSlice = createSlice({
+  name: 'dayEdits',
+  initialState,
+  reducers: {
+    setDayEdit(state, { payload: edit }: PayloadAction<DayEdit>) {
+      state[edit.day.date] = edit;
+    },
+    /** Removes `edit`, unless the user has replaced it by typing on while it was being saved. */
+    removeDayEdit(state, { payload: edit }: PayloadAction<DayEdit>) {
+      if (original(state)?.[edit.day.date] === edit) {
+        delete state[edit.day.date];
+      }
+    },
+    clearDayEdits: () => initialState,
+  },
+  selectors: {
+    selectDayEdit: (state, date: IsoDate) => state[date],
+  },
+});
+
+export const { setDayEdit, removeDayEdit, clearDayEdits } = dayEditsSlice.actions;
+export const { selectDayEdit } = dayEditsSlice.selectors;
