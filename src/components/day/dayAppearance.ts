@@ -1,0 +1,18 @@
+import type { Icon } from 'iconsax-react-nativejs';
+import Edit2 from 'iconsax-react-nativejs/dist/cjs/Edit2';
+import Moon from 'iconsax-react-nativejs/dist/cjs/Moon';
+import RecordCircle from 'iconsax-react-nativejs/dist/cjs/RecordCircle';
+import Sun1 from 'iconsax-react-nativejs/dist/cjs/Sun1';
+import TickCircle from 'iconsax-react-nativejs/dist/cjs/TickCircle';
+import type { DayStatus } from '../../domain/day/DayEntry';
+import type { Tone } from '../../theme/palettes';
+
+/** Each status and leave kind has an icon as well as a tone, so that colour is never the only cue. */
+export const DAY_APPEARANCE: Record<DayStatus | 'leave' | 'recovery', { tone: Tone; icon: Icon }> =
+  {
+    empty: { tone: 'neutral', icon: RecordCircle },
+    draft: { tone: 'warning', icon: Edit2 },
+    checked: { tone: 'success', icon: TickCircle },
+    leave: { tone: 'leave', icon: Sun1 },
+    recovery: { tone: 'recovery', icon: Moon },
+  };

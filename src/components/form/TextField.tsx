@@ -1,0 +1,48 @@
+import { useRef, useState, type ReactNode } from 'react';
+import { Pressable, View, type TextInput } from 'react-native';
+import { BaseInput, type BaseInputProps } from './BaseInput';
+import { FieldError } from './FieldError';
+import { FieldFrame, type FieldProps } from './FieldFrame';
+
+export interface TextFieldProps
+  extends FieldProps, Omit<BaseInputProps, 'ref' | 'onFocus' | 'onBlur'> {
+  onBlur?: () => void;
+}
+
+export function TextField({
+  label,
+  error,
+  accessory,
+  onBlur,
+  ...inputProps
+}: TextFieldProps): ReactNode {
+  const inputRef = useRef<TextInput>(null);
+  const [isFocused, setIsFocused] = useState(false);
+
+  function handleBlur(): void {
+    setIsFocused(false);
+    onBlur?.();
+  }
+
+  return (
+    <View>
+      <Pressable accessible={false} tabIndex={-1} onPress={() => inputRef.current?.focus()}>
+        <FieldFrame
+          label={label}
+          error={error}
+          accessory={accessory}
+          isFocused={isFocused && !inputProps.readOnly}
+        >
+          <BaseInput
+            ref={inputRef}
+            aria-label={label}
+            {...inputProps}
+            onFocus={() => setIsFocused(true)}
+            onBlur={handleBlur}
+          />
+        </FieldFrame>
+      </Pressable>
+      <FieldError message={error} />
+    </View>
+  );
+}

@@ -1,0 +1,27 @@
+import { FlashList, type FlashListProps } from '@shopify/flash-list';
+import type { ReactNode } from 'react';
+import { ScreenFrame, type ScreenChromeProps } from './ScreenFrame';
+
+/** A screen whose content is a long, virtualised list. Wrap each item in `CardSegment`. */
+export function ListScreen<Item>({
+  header,
+  footer,
+  ...listProps
+}: ScreenChromeProps & FlashListProps<Item>): ReactNode {
+  return (
+    <ScreenFrame
+      header={header}
+      footer={footer}
+      renderContent={({ contentStyle }) => (
+        <FlashList
+          keyboardShouldPersistTaps="handled"
+          keyboardDismissMode="on-drag"
+          showsVerticalScrollIndicator={false}
+          maintainVisibleContentPosition={{ disabled: true }}
+          contentContainerStyle={contentStyle}
+          {...listProps}
+        />
+      )}
+    />
+  );
+}

@@ -1,0 +1,29 @@
+import type { PropsWithChildren, ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+import { SPACING } from '../../theme/metrics';
+import { ScreenFrame, type ScreenChromeProps } from './ScreenFrame';
+
+/** A screen whose children scroll in one column and avoid the keyboard. */
+export function Screen({
+  children,
+  ...chromeProps
+}: PropsWithChildren<ScreenChromeProps>): ReactNode {
+  return (
+    <ScreenFrame
+      {...chromeProps}
+      renderContent={({ contentStyle, keyboardOffset }) => (
+        <KeyboardAwareScrollView
+          bottomOffset={keyboardOffset}
+          keyboardShouldPersistTaps="handled"
+          showsVerticalScrollIndicator={false}
+          contentContainerStyle={[contentStyle, styles.content]}
+        >
+          {children}
+        </KeyboardAwareScrollView>
+      )}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ content: { flexGrow: 1, gap: SPACING.gap } });

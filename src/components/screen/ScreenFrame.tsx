@@ -1,0 +1,100 @@
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { LinearGradient } from 'expo-linear-gradient';
+import { useContext, useState, type ReactNode } from 'react';
+import { View, type ViewStyle } from 'react-native';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { createStylesHook } from '../../theme/createStylesHook';
+import { SIZE, SPACING } from '../../theme/metrics';
+import { useTheme } from '../../theme/useTheme';
+import { ButtonRow } from '../ButtonRow';
+import { GradientBackground } from './GradientBackground';
+import { useBottomOffset } from './useBottomOffset';
+
+export interface ScreenChromeProps {
+  header?: ReactNode;
+  /** The buttons of the action row, which stays above the tab bar. */
+  footer?: ReactNode;
+}
+
+interface ContentLayout {
+  /** Centres the content and lets it scroll clear of the action row and the tab bar. */
+  contentStyle: ViewStyle;
+  /** The space to keep between a focused field and the keyboard. */
+  keyboardOffset: number;
+}
+
+interface ScreenFrameProps extends ScreenChromeProps {
+  renderContent: (layout: ContentLayout) => ReactNode;
+}
+
+const FADE_HEIGHT = 22;
+const FIELD_ERROR_HEIGHT = 56;
+const COLUMN_STYLE: ViewStyle = {
+  width: '100%',
+  maxWidth: SIZE.maxContentWidth,
+  alignSelf: 'center',
+  paddingHorizontal: SPACING.gutter,
+};
+
+/** The background, header and action row that `Screen` and `ListScreen` share. */
+export function ScreenFrame({ header, footer, renderContent }: ScreenFrameProps): ReactNode {
+  const { colors } = useTheme();
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const bottomOffset = useBottomOffset();
+  const hasTabBar = useContext(BottomTabBarHeightContext) !== undefined;
+  const [buttonRowHeight, setButtonRowHeight] = useState(SIZE.button);
+
+  const paddingBottom = bottomOffset + (hasTabBar ? SIZE.tabBar + SPACING.gap : 0);
+  const footerHeight = footer ? buttonRowHeight : 0;
+  const contentStyle = {
+    ...COLUMN_STYLE,
+    paddingBottom: paddingBottom + footerHeight + FADE_HEIGHT,
+  };
+  const keyboardOffset = FIELD_ERROR_HEIGHT + (hasTabBar ? 0 : footerHeight + FADE_HEIGHT);
+
+  return (
+    <View style={styles.screen}>
+      <GradientBackground />
+      <View style={[COLUMN_STYLE, { paddingTop: insets.top }]}>{header}</View>
+      {renderContent({ contentStyle, keyboardOffset })}
+      {Boolean(footer) && (
+        <KeyboardStickyView
+          enabled={!hasTabBar}
+          offset={{ opened: bottomOffset - SPACING.gap }}
+          style={styles.footer}
+        >
+          <LinearGradient
+            colors={[`${colors.footerBackdrop}00`, colors.footerBackdrop]}
+            style={styles.fade}
+          />
+          <View style={[styles.footerBackdrop, { paddingBottom }]}>
+            <View
+              style={COLUMN_STYLE}
+              onLayout={(event) =>
+                setButtonRowHeight(Math.max(SIZE.button, event.nativeEvent.layout.height))
+              }
+            >
+              <ButtonRow>{footer}</ButtonRow>
+            </View>
+          </View>
+        </KeyboardStickyView>
+      )}
+    </View>
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
+  screen: { flex: 1, overflow: 'hidden', backgroundColor: colors.background },
+  footer: { position: 'absolute', right: 0, bottom: 0, left: 0, pointerEvents: 'box-none' },
+  fade: {
+    position: 'absolute',
+    top: -FADE_HEIGHT,
+    right: 0,
+    left: 0,
+    height: FADE_HEIGHT,
+    pointerEvents: 'none',
+  },
+  footerBackdrop: { backgroundColor: colors.footerBackdrop },
+}));
