@@ -1,0 +1,5 @@
+export type DataParamList = {
+  Data: undefined;
+  Restore: undefined;
+  Reminders: undefined;
+};

@@ -1,0 +1,4 @@
+export type ReceiptParamList = {
+  ReceiptReview: { receiptId: string };
+  CorrectionRules: undefined;
+};

@@ -1,0 +1,3 @@
+export type ReportParamList = {
+  Archives: undefined;
+};

@@ -1,0 +1,6 @@
+export type SettingsParamList = {
+  ReportDetails: undefined;
+  Reimbursement: undefined;
+  Mileage: undefined;
+  DayTypes: undefined;
+};

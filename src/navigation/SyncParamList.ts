@@ -1,0 +1,4 @@
+export type SyncParamList = {
+  Sync: undefined;
+  JoinSync: undefined;
+};

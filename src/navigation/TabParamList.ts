@@ -1,0 +1,7 @@
+export type TabParamList = {
+  Today: undefined;
+  Month: undefined;
+  Receipts: undefined;
+  Preview: undefined;
+  Settings: undefined;
+};

@@ -1,0 +1,9 @@
+import type { ReactNode } from 'react';
+import { Header } from '../../components/screen/Header';
+import { Screen } from '../../components/screen/Screen';
+import { useLocalization } from '../../hooks/useLocalization';
+
+export function ReceiptsScreen(): ReactNode {
+  const { t } = useLocalization();
+  return <Screen header={<Header title={t('common.tabs.Receipts')} />} />;
+}

@@ -1,0 +1,26 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import type { ReactNode } from 'react';
+import type { TabParamList } from '../navigation/TabParamList';
+import { TodayScreen } from '../pages/day/TodayScreen';
+import { MonthScreen } from '../pages/month/MonthScreen';
+import { PreviewScreen } from '../pages/preview/PreviewScreen';
+import { ReceiptsScreen } from '../pages/receipts/ReceiptsScreen';
+import { SettingsScreen } from '../pages/settings/SettingsScreen';
+import { FloatingTabBar } from './tabBar/FloatingTabBar';
+
+const Tabs = createBottomTabNavigator<TabParamList>();
+
+export function MainTabs(): ReactNode {
+  return (
+    <Tabs.Navigator
+      screenOptions={{ headerShown: false }}
+      tabBar={(props) => <FloatingTabBar {...props} />}
+    >
+      <Tabs.Screen name="Today" component={TodayScreen} />
+      <Tabs.Screen name="Month" component={MonthScreen} />
+      <Tabs.Screen name="Receipts" component={ReceiptsScreen} />
+      <Tabs.Screen name="Preview" component={PreviewScreen} />
+      <Tabs.Screen name="Settings" component={SettingsScreen} />
+    </Tabs.Navigator>
+  );
+}
