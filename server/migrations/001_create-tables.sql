@@ -1,0 +1,39 @@
+-- Up Migration
+
+-- Every time is in milliseconds since the epoch.
+CREATE TABLE accounts (
+  id bigint GENERATED ALWAYS AS IDENTITY PRIMARY KEY,
+  token_hash text NOT NULL UNIQUE,
+  public_id uuid NOT NULL DEFAULT gen_random_uuid(),
+  last_changed_at bigint NOT NULL DEFAULT 0,
+  used_bytes bigint NOT NULL DEFAULT 0,
+  -- The row outlives the account's data, so that its token stays revoked.
+  is_erased boolean NOT NULL DEFAULT false
+);
+
+CREATE TABLE records (
+  -- No foreign key: it would cost one lookup per pushed row, and every write already holds
+  -- the lock on an account row, which is never deleted.
+  account_id bigint NOT NULL,
+  updated_at bigint NOT NULL,
+  changed_at bigint NOT NULL,
+  id text COLLATE "C" NOT NULL,
+  payload text NOT NULL,
+  PRIMARY KEY (account_id, id),
+  UNIQUE (account_id, changed_at)
+);
+
+CREATE TABLE media (
+  account_id bigint NOT NULL REFERENCES accounts,
+  id text COLLATE "C" NOT NULL,
+  content bytea NOT NULL,
+  PRIMARY KEY (account_id, id)
+);
+
+-- Ciphertext does not compress.
+ALTER TABLE records ALTER COLUMN payload SET STORAGE EXTERNAL;
+ALTER TABLE media ALTER COLUMN content SET STORAGE EXTERNAL;
+
+-- Down Migration
+
+DROP TABLE media, records, accounts;
