@@ -13,6 +13,8 @@ function createDatabase(connection: SqliteConnection, adapters: DatabaseAdapters
   const listeners = new Set<ChangeListener>();
   const orm = drizzle(
     async (sql, parameters) => ({ rows: await connection.executeQuery(sql, parameters) }),
+    // Drizzle reads casing only from its third argument, which follows the batch callback.
+    undefined,
     { casing: 'snake_case' },
   );
 
