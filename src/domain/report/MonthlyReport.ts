@@ -85,3 +85,8 @@ export interface MonthlyReport {
   grandTotal: Cents;
   warnings: ReportWarnings;
 }
+
+/** Returns the `imagePath` of each receipt that has a file. */
+export function listReceiptPaths(report: MonthlyReport): string[] {
+  return report.receipts.map((receipt) => receipt.imagePath).filter((path) => path !== null);
+}

@@ -1,0 +1,54 @@
+import isDeepEqual from 'fast-deep-equal';
+import { createMonthArchive } from '../../domain/archive/createMonthArchive';
+import type { IsoMonth } from '../../domain/calendar/IsoMonth';
+import { ARCHIVES_DIRECTORY } from '../../domain/records/storedFilePaths';
+import { findClosedArchive } from '../../infrastructure/database/repositories/archiveRepository';
+import { saveRecord } from '../../infrastructure/database/writeRecords';
+import { LocalizedError } from '../LocalizedError';
+import { throwIfCancelled, type ProgressOptions } from '../Progress';
+import type { ServiceContext } from '../ServiceContext';
+import { discardFile } from '../export/discardFile';
+import { writeReportZip } from '../export/writeReportZip';
+import { loadLocalization } from '../preferences/preferences';
+import { readLiveReport } from '../report/readLiveReport';
+
+/**
+ * Stores the snapshot and the ZIP of `month`, which becomes read-only. Whatever blocks an export
+ * blocks this too. It does nothing when the month is already archived.
+ */
+export async function archiveMonth(
+  context: ServiceContext,
+  month: IsoMonth,
+  options: ProgressOptions = {},
+): Promise<void> {
+  const { database, adapters } = context;
+  if (await database.read((session) => findClosedArchive(session, month))) {
+    return;
+  }
+  const { t } = await loadLocalization(context);
+  const report = await database.read((session) => readLiveReport(session, month, t));
+  const zipPath = `${ARCHIVES_DIRECTORY}/${adapters.cryptography.createUuid()}.zip`;
+  const zipUri = adapters.fileStorage.getDocumentUri(zipPath);
+  await writeReportZip(context, report, zipUri, options);
+
+  let isSaved = false;
+  try {
+    // Sync, the watch or a second call can change the month while the ZIP is written.
+    isSaved = await database.write(async (transaction) => {
+      if (await findClosedArchive(transaction, month)) {
+        return false;
+      }
+      if (!isDeepEqual(report, await readLiveReport(transaction, month, t))) {
+        throw new LocalizedError('export.errors.monthChanged');
+      }
+      throwIfCancelled(options.signal);
+      const archive = createMonthArchive(report, zipPath, transaction.writeTime);
+      await saveRecord(transaction, 'monthArchive', archive);
+      return true;
+    });
+  } finally {
+    if (!isSaved) {
+      await discardFile(adapters, zipUri);
+    }
+  }
+}

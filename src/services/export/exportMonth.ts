@@ -1,0 +1,53 @@
+import type { IsoMonth } from '../../domain/calendar/IsoMonth';
+import { findClosedArchive } from '../../infrastructure/database/repositories/archiveRepository';
+import { LocalizedError } from '../LocalizedError';
+import type { ProgressOptions } from '../Progress';
+import type { ServiceContext } from '../ServiceContext';
+import { loadMonthlyReport } from '../report/loadMonthlyReport';
+import { createFileAtomically, EXPORTS_DIRECTORY } from './createFileAtomically';
+import { getZipFileName } from './exportFileNames';
+import { writeReportZip } from './writeReportZip';
+
+function isMissingFileError(error: unknown): boolean {
+  return error instanceof LocalizedError && error.messageKey === 'export.errors.missingFile';
+}
+
+async function findStoredZipUri(
+  { database, adapters: { fileStorage } }: ServiceContext,
+  month: IsoMonth,
+): Promise<string | null> {
+  const archive = await database.read((session) => findClosedArchive(session, month));
+  if (!archive?.zipPath) {
+    return null;
+  }
+  const uri = fileStorage.getDocumentUri(archive.zipPath);
+  return (await fileStorage.getFileSize(uri)) ? uri : null;
+}
+
+/**
+ * Builds the ZIP of `month` in the cache and returns its URI. An archived month is rebuilt from
+ * its snapshot. No record is written. When a receipt blocks the export, the `LocalizedError` holds
+ * its id in `values.receiptId`.
+ */
+export async function exportMonth(
+  context: ServiceContext,
+  month: IsoMonth,
+  options: ProgressOptions = {},
+): Promise<string> {
+  const { fileStorage } = context.adapters;
+  const report = await loadMonthlyReport(context, month);
+  const zipUri = fileStorage.getCacheUri(`${EXPORTS_DIRECTORY}/${getZipFileName(report)}`);
+  try {
+    await writeReportZip(context, report, zipUri, options);
+  } catch (error) {
+    // The ZIP stored with an archive still contains a receipt whose own file is lost.
+    const storedZipUri = isMissingFileError(error) && (await findStoredZipUri(context, month));
+    if (!storedZipUri) {
+      throw error;
+    }
+    await createFileAtomically(context.adapters, zipUri, (temporaryUri) =>
+      fileStorage.copyFile(storedZipUri, temporaryUri),
+    );
+  }
+  return zipUri;
+}

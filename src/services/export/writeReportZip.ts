@@ -1,0 +1,75 @@
+import type { MonthlyReport } from '../../domain/report/MonthlyReport';
+import { sumNumbers } from '../../domain/sumNumbers';
+import type { Localization } from '../../i18n/createLocalization';
+import { LocalizedError } from '../LocalizedError';
+import { throwIfCancelled, type ProgressOptions } from '../Progress';
+import type { ServiceContext } from '../ServiceContext';
+import { loadLocalization } from '../preferences/preferences';
+import { buildReportCsv } from './buildReportCsv';
+import { createFileAtomically } from './createFileAtomically';
+import { discardFile } from './discardFile';
+import { listReceiptEntries } from './listReceiptEntries';
+import { buildReportHtml } from './pdf/buildReportHtml';
+import { getPageSize } from './pdf/pageLayout';
+import { writeZip, type ZipEntry } from './writeZip';
+import { yieldToEventLoop } from './yieldToEventLoop';
+
+function assertReceiptsConfirmed({ warnings }: MonthlyReport): void {
+  const [receiptId] = warnings.unconfirmedReceiptIds;
+  if (receiptId !== undefined) {
+    const count = warnings.unconfirmedReceiptIds.length;
+    throw new LocalizedError('export.errors.unconfirmedReceipts', { receiptId, count });
+  }
+}
+
+async function renderReportPdf(
+  { adapters }: ServiceContext,
+  report: MonthlyReport,
+  localization: Localization,
+): Promise<Uint8Array> {
+  const pageSize = getPageSize(adapters.localeProvider.getDeviceLocale().regionCode);
+  const html = buildReportHtml(report, localization, pageSize);
+  const pdfUri = await adapters.pdfRenderer.renderPdf(html, pageSize);
+  try {
+    return await adapters.fileStorage.readBytes(pdfUri);
+  } finally {
+    await discardFile(adapters, pdfUri);
+  }
+}
+
+/** Writes the PDF, the CSV and the receipts of `report`. A failure leaves `zipUri` unchanged. */
+export async function writeReportZip(
+  context: ServiceContext,
+  report: MonthlyReport,
+  zipUri: string,
+  options: ProgressOptions,
+): Promise<void> {
+  const { fileStorage, clock } = context.adapters;
+  assertReceiptsConfirmed(report);
+  const localization = await loadLocalization(context);
+  const receiptEntries = await listReceiptEntries(context, report, localization);
+  const receiptByteCount = sumNumbers(receiptEntries.map((entry) => entry.byteCount));
+  if (receiptByteCount > (await fileStorage.getFreeByteCount())) {
+    throw new LocalizedError('common.errors.storageFull');
+  }
+  const entries: ZipEntry[] = [
+    { name: 'report.pdf', readBytes: () => renderReportPdf(context, report, localization) },
+    {
+      name: 'report.csv',
+      readBytes: async () => new TextEncoder().encode(buildReportCsv(report, localization)),
+    },
+    ...receiptEntries,
+  ];
+  options.onProgress?.({ completedCount: 0, totalCount: entries.length });
+  await yieldToEventLoop();
+  throwIfCancelled(options.signal);
+
+  await createFileAtomically(context.adapters, zipUri, async (temporaryUri) => {
+    const writer = await fileStorage.openWriter(temporaryUri);
+    try {
+      await writeZip(writer, entries, clock.getCurrentTime(), options);
+    } finally {
+      await writer.close();
+    }
+  });
+}

@@ -1,0 +1,123 @@
+import { concatBytes } from '@noble/hashes/utils.js';
+import JSZip from 'jszip';
+import type { FileWriter } from '../../infrastructure/device/fileStorage/FileStorage';
+import { throwIfCancelled, type ProgressOptions } from '../Progress';
+import { yieldToEventLoop } from './yieldToEventLoop';
+
+const TIME_SLICE_MS = 30;
+const MILLISECONDS_PER_MINUTE = 60_000;
+/** jszip emits chunks of 16 KiB, so one write is at most 1 MiB. */
+const CHUNKS_PER_WRITE = 64;
+
+export interface ZipEntry {
+  name: string;
+  readBytes(): Promise<Uint8Array>;
+}
+
+interface ZipEncoder {
+  stream: JSZip.JSZipStreamHelper<Uint8Array>;
+  /** Output that is not written yet. jszip emits a whole entry at once, after its checksum. */
+  chunks: Uint8Array[];
+  /** One function per remaining entry, which supplies the entry's bytes. */
+  inputResolvers: ((bytes: Uint8Array) => void)[];
+  isFinished: boolean;
+  error: Error | null;
+  sliceStartTime: number;
+}
+
+/**
+ * Each entry's content is a pending promise, and nothing keeps the `JSZip` object, so an entry
+ * occupies memory only from its turn until it is written.
+ */
+function startEncoder(entryNames: string[], modifiedAt: number): ZipEncoder {
+  // A ZIP stores local time, and jszip writes the UTC fields of the date.
+  const utcOffsetMs = new Date(modifiedAt).getTimezoneOffset() * MILLISECONDS_PER_MINUTE;
+  const date = new Date(modifiedAt - utcOffsetMs);
+  const zip = new JSZip();
+  const inputResolvers: ZipEncoder['inputResolvers'] = [];
+  for (const name of entryNames) {
+    const content = new Promise<Uint8Array>((resolve) => inputResolvers.push(resolve));
+    zip.file(name, content, { date, createFolders: false });
+  }
+  const encoder: ZipEncoder = {
+    // streamFiles adds data descriptors, which streaming readers reject on stored entries.
+    stream: zip.generateInternalStream({
+      type: 'uint8array',
+      compression: 'STORE',
+      streamFiles: false,
+    }),
+    chunks: [],
+    inputResolvers,
+    isFinished: false,
+    error: null,
+    sliceStartTime: performance.now(),
+  };
+  encoder.stream
+    .on('data', (chunk) => encoder.chunks.push(chunk))
+    .on('error', (error) => (encoder.error = error))
+    .on('end', () => (encoder.isFinished = true))
+    .resume();
+  return encoder;
+}
+
+function waitForImmediate(): Promise<void> {
+  return new Promise((resolve) => setImmediate(resolve));
+}
+
+async function yieldAfterTimeSlice(encoder: ZipEncoder, signal?: AbortSignal): Promise<void> {
+  if (performance.now() - encoder.sliceStartTime >= TIME_SLICE_MS) {
+    encoder.stream.pause();
+    await yieldToEventLoop();
+    encoder.sliceStartTime = performance.now();
+    encoder.stream.resume();
+    // resume takes effect in the next setImmediate, and would undo a pause made before then.
+    await waitForImmediate();
+  }
+  throwIfCancelled(signal);
+}
+
+/** jszip processes one chunk per `setImmediate`, so this loop runs between any two chunks. */
+async function waitForOutput(encoder: ZipEncoder, signal?: AbortSignal): Promise<void> {
+  while (encoder.chunks.length === 0 && !encoder.isFinished) {
+    await waitForImmediate();
+    if (encoder.error) {
+      throw encoder.error;
+    }
+    await yieldAfterTimeSlice(encoder, signal);
+  }
+}
+
+async function writeNextOutput(
+  encoder: ZipEncoder,
+  writer: FileWriter,
+  signal?: AbortSignal,
+): Promise<void> {
+  await waitForOutput(encoder, signal);
+  while (encoder.chunks.length > 0) {
+    await writer.writeChunk(concatBytes(...encoder.chunks.splice(0, CHUNKS_PER_WRITE)));
+    await yieldAfterTimeSlice(encoder, signal);
+  }
+}
+
+/** Writes `entries` in order and uncompressed. Progress counts entries. The caller closes `writer`. */
+export async function writeZip(
+  writer: FileWriter,
+  entries: ZipEntry[],
+  modifiedAt: number,
+  { onProgress, signal }: ProgressOptions,
+): Promise<void> {
+  const encoder = startEncoder(
+    entries.map((entry) => entry.name),
+    modifiedAt,
+  );
+  for (const [index, entry] of entries.entries()) {
+    const resolveInput = encoder.inputResolvers.shift();
+    resolveInput?.(await entry.readBytes());
+    await writeNextOutput(encoder, writer, signal);
+    onProgress?.({ completedCount: index + 1, totalCount: entries.length });
+  }
+  while (!encoder.isFinished) {
+    await writeNextOutput(encoder, writer, signal);
+  }
+  throwIfCancelled(signal);
+}
