@@ -1,3 +1,4 @@
+import { createFakeLifecycle } from '../../../dev/adapters/createFakeLifecycle';
 import { createFakeNotifications } from '../../../dev/adapters/createFakeNotifications';
 import { createFakePermissions } from '../../../dev/adapters/createFakePermissions';
 import { createFakeWatchBridge } from '../../../dev/adapters/createFakeWatchBridge';
@@ -10,7 +11,6 @@ import { createFakeClock } from './createFakeClock';
 import { createFakeDateTimePicker } from './createFakeDateTimePicker';
 import { createFakeFilePicker } from './createFakeFilePicker';
 import { createFakeImageProcessor } from './createFakeImageProcessor';
-import { createFakeLifecycle } from './createFakeLifecycle';
 import { createFakeLocaleProvider } from './createFakeLocaleProvider';
 import { createFakeRecognizer } from './createFakeRecognizer';
 import { createMemoryFileStorage } from './createMemoryFileStorage';

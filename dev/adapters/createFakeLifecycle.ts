@@ -1,8 +1,8 @@
-import { createEventSource } from '../../../dev/adapters/createEventSource';
 import type {
   Lifecycle,
   LifecycleEvent,
-} from '../../../src/infrastructure/device/lifecycle/Lifecycle';
+} from '../../src/infrastructure/device/lifecycle/Lifecycle';
+import { createEventSource } from './createEventSource';
 
 export interface FakeLifecycle extends Lifecycle {
   emitEvent(event: LifecycleEvent): void;

@@ -1,0 +1,81 @@
+import { bytesToHex } from '@noble/hashes/utils.js';
+import { shiftDate, type IsoDate } from '../../src/domain/calendar/IsoDate';
+import { getFirstDate, getMonth, type IsoMonth } from '../../src/domain/calendar/IsoMonth';
+import { findById } from '../../src/domain/catalog/Catalog';
+import type { Receipt } from '../../src/domain/receipt/Receipt';
+import { DEFAULT_CATEGORIES } from '../../src/domain/records/defaultRecords';
+import { RECEIPTS_DIRECTORY } from '../../src/domain/records/storedFilePaths';
+import type { DeviceAdapters } from '../../src/infrastructure/device/DeviceAdapters';
+import { drawPurchaseReceipt } from './drawPurchaseReceipt';
+import { RATE_PERIOD } from './sampleCatalog';
+import {
+  calculatePurchaseTotal,
+  MONTHLY_PURCHASES,
+  UNREVIEWED_PURCHASE,
+  type Purchase,
+} from './samplePurchases';
+
+async function createConfirmedReceipt(
+  { cryptography, fileStorage }: DeviceAdapters,
+  purchase: Purchase,
+  date: IsoDate,
+): Promise<Receipt> {
+  const id = cryptography.createUuid();
+  const imagePath = `${RECEIPTS_DIRECTORY}/${id}.jpg`;
+  const imageBytes = await fileStorage.readBytes(drawPurchaseReceipt(purchase, date));
+  await fileStorage.writeBytes(fileStorage.getDocumentUri(imagePath), imageBytes);
+
+  const { name: merchant, categoryId } = purchase.shop;
+  const invoiceAmount = calculatePurchaseTotal(purchase);
+  const percentageField = findById(DEFAULT_CATEGORIES, categoryId)?.percentageField;
+  const percentage = percentageField ? RATE_PERIOD[percentageField] : 100;
+  return {
+    id,
+    month: getMonth(date),
+    imagePath,
+    fileHash: bytesToHex(await cryptography.calculateSha256(imageBytes)),
+    merchant,
+    date,
+    invoiceAmount,
+    invoiceCurrency: RATE_PERIOD.currency,
+    claimedAmount: Math.round((invoiceAmount * percentage) / 100),
+    claimCurrency: RATE_PERIOD.currency,
+    categoryId,
+    status: 'confirmed',
+    suggested: {
+      merchant,
+      date,
+      amount: invoiceAmount,
+      currency: null,
+      categoryId,
+      recognizedMerchant: merchant,
+      learnedFields: [],
+    },
+    order: 0,
+  };
+}
+
+/** Stores the images and returns the receipts: those dated before `today`, and one to review. */
+export async function createSampleReceipts(
+  adapters: DeviceAdapters,
+  months: IsoMonth[],
+  today: IsoDate,
+): Promise<Receipt[]> {
+  const pastPurchases = months
+    .flatMap((month, monthIndex) =>
+      Object.entries(MONTHLY_PURCHASES[monthIndex] ?? {}).map(([dayOfMonth, purchase]) => ({
+        purchase,
+        date: shiftDate(getFirstDate(month), Number(dayOfMonth) - 1),
+      })),
+    )
+    .filter(({ date }) => date < today);
+  const receipts = await Promise.all(
+    pastPurchases.map(({ purchase, date }) => createConfirmedReceipt(adapters, purchase, date)),
+  );
+
+  const yesterday = shiftDate(today, -1);
+  const unreviewedDate = getMonth(yesterday) === getMonth(today) ? yesterday : today;
+  const latestReceipt = await createConfirmedReceipt(adapters, UNREVIEWED_PURCHASE, unreviewedDate);
+  receipts.push({ ...latestReceipt, status: 'needsReview', claimCurrency: null });
+  return receipts.map((receipt, order) => ({ ...receipt, order }));
+}
