@@ -5,6 +5,7 @@ import type { RecognitionOptions } from './RecognitionOptions';
 import { findTotalAmount } from './amount/findTotalAmount';
 import { findCategoryId } from './category/findCategoryId';
 import { findCurrency } from './currency/findCurrency';
+import { removeOtherCurrencies } from './currency/removeOtherCurrencies';
 import { findPurchaseDate } from './date/findPurchaseDate';
 import { findMerchant } from './merchant/findMerchant';
 import { splitIntoLines } from './text/ReceiptLine';
@@ -22,11 +23,8 @@ export interface ParsedReceipt {
 export function parseReceiptText(blocks: string[], options: RecognitionOptions): ParsedReceipt {
   const lines = splitIntoLines(blocks);
   const merchant = findMerchant(lines);
-  return {
-    merchant,
-    date: findPurchaseDate(lines, options),
-    amount: findTotalAmount(lines),
-    categoryId: findCategoryId(lines, merchant),
-    currency: findCurrency(lines),
-  };
+  const date = findPurchaseDate(lines, options);
+  const currency = findCurrency(lines, date ?? options.today);
+  const amount = findTotalAmount(currency ? removeOtherCurrencies(lines, currency) : lines);
+  return { merchant, date, amount, categoryId: findCategoryId(lines, merchant), currency };
 }

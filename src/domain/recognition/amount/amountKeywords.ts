@@ -1,8 +1,8 @@
 import { createKeywordPattern } from '../text/createKeywordPattern';
 
 export const AMOUNT_DUE = createKeywordPattern({
-  en: `grand total, amount due, total due, balance due, to pay, payable, amount paid, total paid,
-    rounded total, total rounded, nett total, net total, invoice total, order total`,
+  en: `grand total, amount due, total due, balance due, to pay, to be paid, payable, amount paid, total paid,
+    rounded total, total rounded, nett total, net amt, net total, invoice total, order total`,
   fr: 'à payer, à régler, montant dû, total dû, total ttc, montant ttc, total facture',
   de: 'zu zahlen, zahlbetrag, endbetrag, endsumme, gesamtbetrag, gesamtsumme, rechnungsbetrag',
   es: 'a pagar, a abonar, importe total, total factura',
@@ -16,7 +16,7 @@ export const AMOUNT_DUE = createKeywordPattern({
 export const TOTAL = createKeywordPattern({
   common: 'total, tot',
   en: 'amount, amt, balance, ttl',
-  fr: 'montant, somme, ttc',
+  fr: 'montant, somme, ttc, reste',
   de: 'summe, gesamt, betrag, brutto',
   es: 'importe',
   pt: 'valor, montante',
@@ -54,13 +54,13 @@ export const TAX = createKeywordPattern({
 export const INCLUDING = createKeywordPattern({
   common: 'incl, inc, inclu',
   en: 'with, after',
-  fr: 'ttc, compris',
-  de: 'inkl, inklusive',
-  es: 'con iva',
-  pt: 'com iva',
-  ro: 'cu tva',
-  ru: 'с ндс',
-  uk: 'з пдв',
+  fr: 'ttc, compris, avec, après',
+  de: 'inkl, inklusive, mit, nach',
+  es: 'con',
+  pt: 'com',
+  ro: 'cu',
+  ru: 'с ндс, со скидкой, с учетом',
+  uk: 'з пдв, зі знижкою',
   bg: 'с ддс',
 });
 
@@ -79,7 +79,7 @@ export const CASH = createKeywordPattern({
 export const CARD = createKeywordPattern({
   common: 'visa, master, maestro, amex, american express, debit, credit, paypal, emv, contactless',
   en: 'card, paid, payment, discover, eftpos',
-  fr: 'carte, cb, bancaire, chèque, paiement, règlement, payé',
+  fr: 'carte, cb, c.b, bancaire, chèque, paiement, règlement, payé',
   de: 'karte, girocard, ec, unbar, bezahlt',
   es: 'tarjeta, tarj, pagado',
   pt: 'cartão, multibanco, mb way, pix, pago',
@@ -129,8 +129,8 @@ export const TIP = createKeywordPattern({
 export const UNRELATED = createKeywordPattern({
   common: 'capital, bonus, promo, coupon',
   en: 'discount, disc, saving, saved, you save, points, qty, quantity, remaining, new balance',
-  fr: 'remise, réduction, économi, avantage, fidélité, cagnot, solde, cumul, éligible',
-  de: 'rabatt, nachlass, gespart, ersparnis, sie sparen, punkte, guthaben',
+  fr: 'remise, réduction, économi, avantage, fidélité, cagnot, solde, cumul, éligible, frf, en franc',
+  de: 'rabatt, nachlass, vorteil, gespart, ersparnis, sie sparen, punkte, guthaben',
   es: 'descuento, dto, ahorr, puntos, saldo',
   pt: 'desconto, poupa, poupou, pontos, acumul, itens',
   ro: 'reducere, economisit, puncte',

@@ -26,11 +26,13 @@ const ROLE_PATTERNS: [AmountRole, RegExp][] = [
   ['total', keywords.TOTAL],
 ];
 
+const TOTAL_OF_ONE_TAX_RATE = new RegExp(`(?:${keywords.TOTAL.source}) ?[\\d.,]{1,5} ?%`);
+
 /** Distinguishes `TOTAL INCL. VAT` from `VAT INCLUDED IN TOTAL` by the order of the keywords. */
 function isInclusiveTotal(foldedText: string): boolean {
   const inclusionIndex = foldedText.search(keywords.INCLUDING);
   const subject = foldedText.slice(0, Math.max(inclusionIndex, 0));
-  return keywords.TOTAL.test(subject) && !keywords.TAX.test(subject);
+  return keywords.TOTAL.test(subject);
 }
 
 /** Returns the role of the amount that `foldedText` labels, or `null` when it is not a label. */
@@ -38,6 +40,9 @@ export function classifyLabel(foldedText: string): AmountRole | null {
   const role = ROLE_PATTERNS.find(([, pattern]) => pattern.test(foldedText))?.[0];
   if (!role) {
     return null;
+  }
+  if (TOTAL_OF_ONE_TAX_RATE.test(foldedText)) {
+    return 'subtotal';
   }
   return isInclusiveTotal(foldedText) ? 'amountDue' : role;
 }

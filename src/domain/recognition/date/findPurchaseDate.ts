@@ -1,13 +1,55 @@
-import type { IsoDate } from '../../calendar/IsoDate';
+import { shiftDate, type IsoDate } from '../../calendar/IsoDate';
 import type { RecognitionOptions } from '../RecognitionOptions';
+import { listRepeatedValues } from '../listRepeatedValues';
+import { selectBestCandidate, type CandidateRule } from '../selectBestCandidate';
 import type { ReceiptLine } from '../text/ReceiptLine';
+import { OTHER_DATE, PURCHASE_DATE } from './dateKeywords';
+import { isMonthPrintedFirst } from './isMonthPrintedFirst';
 import { readDates } from './readDates';
+
+interface DateCandidate {
+  date: IsoDate;
+  /** The text before the date on its line or, if there is none, the line above. */
+  label: string;
+  /** The date's line and the two lines beside it. */
+  context: string;
+}
+
+const RECENT_DAY_COUNT = 92;
+const DAYS_PER_YEAR = 365;
+/** A receipt from a time zone further east can bear tomorrow's date. */
+const MAX_FUTURE_DAY_COUNT = 1;
+const TIME = /\d[:H][0-5]\d/;
+
+function listCandidates(lines: ReceiptLine[], options: RecognitionOptions): DateCandidate[] {
+  const isMonthFirst = isMonthPrintedFirst(lines, options);
+  const latestDate = shiftDate(options.today, MAX_FUTURE_DAY_COUNT);
+  const oneYearAgo = shiftDate(options.today, -DAYS_PER_YEAR);
+  return lines.flatMap(({ foldedText }, index) =>
+    readDates(foldedText, isMonthFirst).flatMap(({ interpretations, precedingText }) => {
+      const pastDates = interpretations.filter((date) => date <= latestDate);
+      const date = pastDates.find((pastDate) => pastDate >= oneYearAgo) ?? pastDates[0];
+      const previousText = lines[index - 1]?.foldedText ?? '';
+      const label = precedingText || (/\d/.test(previousText) ? '' : previousText);
+      const context = [previousText, foldedText, lines[index + 1]?.foldedText].join('\n');
+      return date ? [{ date, label, context }] : [];
+    }),
+  );
+}
 
 export function findPurchaseDate(
   lines: ReceiptLine[],
-  { today, language, region }: RecognitionOptions,
+  options: RecognitionOptions,
 ): IsoDate | null {
-  const isMonthFirst = region === null ? language === 'en' : region === 'US';
-  const dates = lines.flatMap((line) => readDates(line.foldedText, isMonthFirst)).flat();
-  return dates.find((date) => date <= today) ?? null;
+  const candidates = listCandidates(lines, options);
+  const repeatedDates = new Set(listRepeatedValues(candidates.map(({ date }) => date)));
+  const earliestRecentDate = shiftDate(options.today, -RECENT_DAY_COUNT);
+  const rules: Record<string, CandidateRule<DateCandidate>> = {
+    isRecent: ({ date }) => date >= earliestRecentDate,
+    isRepeated: ({ date }) => repeatedDates.has(date),
+    isBesideTime: ({ context }) => TIME.test(context),
+    hasPurchaseLabel: ({ label }) => PURCHASE_DATE.test(label) && !OTHER_DATE.test(label),
+    hasNoOtherLabel: ({ label }) => !OTHER_DATE.test(label),
+  };
+  return selectBestCandidate(candidates, Object.values(rules))?.date ?? null;
 }

@@ -2,6 +2,12 @@ import { isExists } from 'date-fns/isExists';
 import type { IsoDate } from '../../calendar/IsoDate';
 import { findMonthNumber } from './monthNames';
 
+export interface PrintedDate {
+  /** The valid dates that the text can mean, from the likeliest to the least likely. */
+  interpretations: IsoDate[];
+  precedingText: string;
+}
+
 /** The order of day, month and year in a printed date. */
 type FieldOrder = 'dmy' | 'mdy' | 'ymd';
 
@@ -13,8 +19,10 @@ interface DateFormat {
 }
 
 const CENTURY_START_YEAR = 2000;
+const THREE_DIGITS = /\d\D*\d\D*\d/;
+const MISREAD_ZERO = /(?<![A-Z])O(?=[\d./-])/g;
 const SEPARATOR = ' ?[./,-] ?';
-const NAME_SEPARATOR = "(?: DE |[ ./,'’-]{0,3})";
+const NAME_SEPARATOR = `(?: DEL? |[ ./,'’"”-]{0,3})`;
 const NUMBER = String.raw`(\d\d?)`;
 const ORDINAL = String.raw`(\d\d?)(?:ST|ND|RD|TH|ER)?`;
 const MONTH_NAME = '(?<![A-ZА-Я])([A-ZА-Я]{3,10})';
@@ -26,7 +34,8 @@ function createFormat(parts: string[], fieldOrders: FieldOrder[]): DateFormat {
 }
 
 const DATE_FORMATS = [
-  createFormat([NUMBER, SEPARATOR, NUMBER, SEPARATOR, YEAR], ['dmy', 'mdy', 'ymd']),
+  createFormat([NUMBER, ' ?[.,] ?', NUMBER, SEPARATOR, YEAR], ['dmy', 'mdy']),
+  createFormat([NUMBER, ' ?[/-] ?', NUMBER, SEPARATOR, YEAR], ['dmy', 'mdy', 'ymd']),
   createFormat([FULL_YEAR, SEPARATOR, NUMBER, SEPARATOR, NUMBER], ['ymd']),
   createFormat([ORDINAL, NAME_SEPARATOR, MONTH_NAME, NAME_SEPARATOR, YEAR], ['dmy']),
   createFormat([MONTH_NAME, NAME_SEPARATOR, ORDINAL, "[ .,'’/-]{1,3}", YEAR], ['mdy']),
@@ -43,13 +52,18 @@ function toDate(fields: string[], fieldOrder: FieldOrder): IsoDate | null {
   return [year, month, day].map((field) => String(field).padStart(2, '0')).join('-');
 }
 
-/** Returns, for each date in `foldedText`, its valid interpretations with the likeliest first. */
-export function readDates(foldedText: string, isMonthFirst: boolean): IsoDate[][] {
+/** Returns the dates in `foldedText`. `isMonthFirst` prefers the US order in `03/04/2026`. */
+export function readDates(foldedText: string, isMonthFirst: boolean): PrintedDate[] {
+  if (!THREE_DIGITS.test(foldedText)) {
+    return [];
+  }
+  const text = foldedText.replace(MISREAD_ZERO, '0');
   return DATE_FORMATS.flatMap(({ pattern, fieldOrders }) => {
     const orders: FieldOrder[] =
       isMonthFirst && fieldOrders.includes('mdy') ? ['mdy', ...fieldOrders] : fieldOrders;
-    return [...foldedText.matchAll(pattern)].map(([, ...fields]) =>
-      orders.flatMap((fieldOrder) => toDate(fields, fieldOrder) ?? []),
-    );
+    return [...text.matchAll(pattern)].map((match) => ({
+      interpretations: orders.flatMap((fieldOrder) => toDate(match.slice(1), fieldOrder) ?? []),
+      precedingText: text.slice(0, match.index),
+    }));
   });
 }

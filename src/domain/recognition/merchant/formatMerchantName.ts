@@ -1,10 +1,11 @@
 const LOWER_CASE_WORDS = new Set(
-  `and of the at à au aux de des du en et la le les sur am an der im und von zum zur
+  `and of the at a à au aux de des du en et la le les sa sur am an der im und von zum zur
   del el los las y da das do dos e din și и на та і`.split(/\s+/),
 );
-const FIXED_SPELLINGS = `GmbH mbH GbR oHG AG KG UG SA SAS SASU SARL EURL SLU Ltd Sdn Bhd Pty Mr Mrs
+const FIXED_SPELLINGS = `GmbH mbH GbR oHG AG KG UG SAS SASU SARL EURL SLU Ltd Sdn Bhd Pty Mr Mrs
   Dr St ООД ЕООД АД ЕАД АЗС USA UK II III`.split(/\s+/);
 const WORD = /\p{L}+/gu;
+const CAPITALIZED_LETTER = /^.|(?<=^mc)./g;
 const VOWEL = /[aeiouyаеиоуыэюяієъ]/;
 
 function formatWord(word: string, offset: number, name: string): string {
@@ -20,8 +21,11 @@ function formatWord(word: string, offset: number, name: string): string {
   if (isPossessive || isElision || (isInnerWord && LOWER_CASE_WORDS.has(word))) {
     return word;
   }
-  const isAcronym = !VOWEL.test(word.normalize('NFD'));
-  return isAcronym ? word.toUpperCase() : word.charAt(0).toUpperCase() + word.slice(1);
+  const isAcronym = !VOWEL.test(word.normalize('NFD')) || (word === 'sa' && offset > 0);
+  if (isAcronym) {
+    return word.toUpperCase();
+  }
+  return word.replace(CAPITALIZED_LETTER, (letter) => letter.toUpperCase());
 }
 
 /** Converts a name printed in capitals to title case. Any other spelling is the merchant's own. */

@@ -26,6 +26,7 @@ const LATIN_APPROXIMATIONS: Record<string, string> = {
   Ю: '(?:Ю|I?O)',
   Я: '[ЯR9]',
 };
+const LATIN_MISREADINGS: Record<string, string> = { I: '[IL1]', L: '[LI1]', O: '[O0]', S: '[S5]' };
 /** Approximations of a shorter Cyrillic keyword would match ordinary Latin words. */
 const MIN_APPROXIMATED_LENGTH = 3;
 const MIN_SUBSTRING_LENGTH = 5;
@@ -37,7 +38,11 @@ function toPatternSource(keyword: string): string {
   if (keyword.length < MIN_APPROXIMATED_LENGTH) {
     return source;
   }
-  return source.replace(/[А-Я]/g, (letter) => LATIN_APPROXIMATIONS[letter] ?? letter);
+  const misreadings = keyword.length < MIN_SUBSTRING_LENGTH ? {} : LATIN_MISREADINGS;
+  return source.replace(
+    /./g,
+    (letter) => LATIN_APPROXIMATIONS[letter] ?? misreadings[letter] ?? letter,
+  );
 }
 
 function joinAlternatives(keywords: string[]): string {

@@ -1,0 +1,82 @@
+import type { Cents } from '../../money/Cents';
+import type { AmountRole } from './classifyLabel';
+import type { PrintedAmount } from './listPrintedAmounts';
+
+/** Three amounts that a receipt prints one after another. */
+export type AmountTriple = [PrintedAmount, PrintedAmount, PrintedAmount];
+
+const MAX_TAX_RATE = 0.28;
+const CASH_ROUNDING_STEP_CENTS = 5;
+const SMALLEST_BANKNOTE_CENTS = 500;
+const FINAL_ROLES: (AmountRole | null)[] = ['amountDue', 'total', 'card'];
+
+export function listTriples(amounts: PrintedAmount[]): AmountTriple[] {
+  return amounts.flatMap((first, index): AmountTriple[] => {
+    const [second, third] = amounts.slice(index + 1, index + 3);
+    return second && third ? [[first, second, third]] : [];
+  });
+}
+
+/** Matches `12.40, 50.00, 37.60`. */
+export function isCashPayment([total, cash, change]: AmountTriple): boolean {
+  const isBanknote = cash.role === null && cash.cents % SMALLEST_BANKNOTE_CENTS === 0;
+  const isCash = cash.role === 'cash' || change.role === 'change' || isBanknote;
+  return isCash && cash.cents - change.cents === total.cents;
+}
+
+/** Matches `60.31, -0.01, 60.30`. */
+function isCashRounding([total, rounding, roundedTotal]: AmountTriple): boolean {
+  return (
+    rounding.cents < CASH_ROUNDING_STEP_CENTS &&
+    roundedTotal.cents % CASH_ROUNDING_STEP_CENTS === 0 &&
+    Math.abs(total.cents - roundedTotal.cents) === rounding.cents
+  );
+}
+
+/** Matches `TOTAL 44.45, COUPON 1.53, TOTAL 42.92`. */
+function isDiscount([total, discount, reducedTotal]: AmountTriple): boolean {
+  return (
+    total.role !== 'amountDue' &&
+    (discount.role === null || discount.role === 'unrelated') &&
+    (reducedTotal.role === 'amountDue' || reducedTotal.role === 'total') &&
+    total.cents - discount.cents === reducedTotal.cents
+  );
+}
+
+/** Matches `AMOUNT 40.00, TIP 6.00, TOTAL 46.00`, and the same with a tax. */
+function isSurcharge([base, surcharge, total]: AmountTriple): boolean {
+  return (
+    (surcharge.role === 'tip' || surcharge.role === 'tax') &&
+    FINAL_ROLES.includes(total.role) &&
+    base.cents + surcharge.cents === total.cents
+  );
+}
+
+export function isAdjustment(triple: AmountTriple): boolean {
+  return isCashRounding(triple) || isDiscount(triple) || isSurcharge(triple);
+}
+
+/** Returns the gross amount of each triple of net, tax and gross, in whichever order. */
+export function listGrossAmounts(amounts: PrintedAmount[]): Cents[] {
+  return listTriples(amounts).flatMap((triple) => {
+    const [tax = 0, net = 0, gross = 0] = triple
+      .map((amount) => amount.cents)
+      .sort((first, second) => first - second);
+    return tax + net === gross && tax <= net * MAX_TAX_RATE ? [gross] : [];
+  });
+}
+
+/** Returns each value that is the sum of two or more values directly before it. */
+export function listItemSums(values: Cents[]): Cents[] {
+  const itemSums: Cents[] = [];
+  const prefixSums = new Set([0]);
+  let prefixSum = 0;
+  for (const [index, value] of values.entries()) {
+    if (prefixSums.has(prefixSum - value) && values[index - 1] !== value) {
+      itemSums.push(value);
+    }
+    prefixSum += value;
+    prefixSums.add(prefixSum);
+  }
+  return itemSums;
+}
