@@ -1,0 +1,74 @@
+import { toIsoDate } from '../../domain/calendar/IsoDate';
+import { applySuggestion } from '../../domain/receipt/applySuggestion';
+import { isPdfPath } from '../../domain/receipt/receiptFiles';
+import { suggestReceiptFields } from '../../domain/recognition/suggestReceiptFields';
+import { findRecord, listRecords } from '../../infrastructure/database/readRecords';
+import { listArchivedMonths } from '../../infrastructure/database/repositories/monthRepository';
+import type { PendingReceipt } from '../../infrastructure/database/repositories/receiptRepository';
+import { saveRecord } from '../../infrastructure/database/writeRecords';
+import type { DeviceAdapters } from '../../infrastructure/device/DeviceAdapters';
+import type { ServiceContext } from '../ServiceContext';
+import { loadPreferences } from '../preferences/preferences';
+import { readClaimRules } from './readClaimRules';
+
+interface FileContent {
+  lines: string[];
+  qrCodes: string[];
+}
+
+/** A reader that fails counts as having found nothing, so the other one's result is still used. */
+async function readFileContent(
+  { recognizer, fileStorage, crashReporter }: DeviceAdapters,
+  imagePath: string | null,
+): Promise<FileContent> {
+  function handleFailure(error: unknown): string[] {
+    crashReporter.captureError(error);
+    return [];
+  }
+
+  if (imagePath === null) {
+    return { lines: [], qrCodes: [] };
+  }
+  const uri = fileStorage.getDocumentUri(imagePath);
+  if (isPdfPath(imagePath)) {
+    return { lines: await recognizer.readPdfText(uri).catch(handleFailure), qrCodes: [] };
+  }
+  const [lines, qrCodes] = await Promise.all([
+    recognizer.readImageText(uri).catch(handleFailure),
+    recognizer.readQrCodes(uri).catch(handleFailure),
+  ]);
+  return { lines, qrCodes };
+}
+
+/**
+ * Reads the receipt's file and stores the suggestions. The result is dropped when, in the
+ * meantime, `signal` was aborted or the receipt was confirmed, rotated, deleted or archived.
+ */
+export async function recognizeReceipt(
+  context: ServiceContext,
+  { id, imagePath }: PendingReceipt,
+  signal: AbortSignal,
+): Promise<void> {
+  const { adapters, database } = context;
+  const { language } = await loadPreferences(context);
+  const content = await readFileContent(adapters, imagePath);
+  if (signal.aborted) {
+    return;
+  }
+  await database.write(async (transaction) => {
+    const receipt = await findRecord(transaction, 'receipt', id);
+    const isUnchanged = receipt?.status === 'pending' && receipt.imagePath === imagePath;
+    if (!isUnchanged || (await listArchivedMonths(transaction)).includes(receipt.month)) {
+      return;
+    }
+    const suggestion = suggestReceiptFields({
+      ...content,
+      correctionRules: await listRecords(transaction, 'correctionRule'),
+      today: toIsoDate(adapters.clock.getCurrentTime()),
+      language,
+      region: adapters.localeProvider.getDeviceLocale().regionCode,
+    });
+    const rules = await readClaimRules(transaction, receipt.month);
+    await saveRecord(transaction, 'receipt', applySuggestion(receipt, suggestion, rules));
+  });
+}

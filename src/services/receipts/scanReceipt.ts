@@ -1,0 +1,19 @@
+import type { IsoMonth } from '../../domain/calendar/IsoMonth';
+import type { CameraHandle } from '../../infrastructure/device/camera/Camera';
+import type { ServiceContext } from '../ServiceContext';
+import { deleteTemporaryFile } from './fileCleanup';
+import { importReceipt } from './importReceipt';
+
+/** Takes a photo, stores it as a `pending` receipt of `month`, and returns the receipt's id. */
+export async function scanReceipt(
+  context: ServiceContext,
+  month: IsoMonth,
+  camera: CameraHandle,
+): Promise<string> {
+  const photoUri = await camera.takePhoto();
+  try {
+    return await importReceipt(context, month, photoUri);
+  } finally {
+    await deleteTemporaryFile(context, photoUri);
+  }
+}

@@ -1,0 +1,30 @@
+import { createReceiptPath } from '../../domain/receipt/receiptFiles';
+import type { Transaction } from '../../infrastructure/database/Database';
+import type { ServiceContext } from '../ServiceContext';
+import { deleteFileIfUnreferenced, deleteTemporaryFile } from './fileCleanup';
+
+export interface TemporaryFile {
+  uri: string;
+  extension: 'jpg' | 'pdf';
+}
+
+/**
+ * Moves `file` to a new path in the document directory and only then calls `writeRow`, so that no
+ * row exists without its file. A failure of either step removes the file.
+ */
+export async function storeReceiptFile(
+  context: ServiceContext,
+  file: TemporaryFile,
+  writeRow: (transaction: Transaction, imagePath: string) => Promise<void>,
+): Promise<void> {
+  const { cryptography, fileStorage } = context.adapters;
+  const imagePath = createReceiptPath(cryptography.createUuid(), file.extension);
+  try {
+    await fileStorage.moveFile(file.uri, fileStorage.getDocumentUri(imagePath));
+    await context.database.write((transaction) => writeRow(transaction, imagePath));
+  } catch (error) {
+    await deleteTemporaryFile(context, file.uri);
+    await deleteFileIfUnreferenced(context, imagePath);
+    throw error;
+  }
+}
