@@ -1,9 +1,35 @@
+import FolderOpen from 'iconsax-react-nativejs/dist/cjs/FolderOpen';
 import type { ReactNode } from 'react';
+import { IconButton } from '../../components/IconButton';
 import { Header } from '../../components/screen/Header';
-import { Screen } from '../../components/screen/Screen';
+import { MonthSwitcher } from '../../components/screen/MonthSwitcher';
+import { useAppSelector } from '../../hooks/useAppStore';
 import { useLocalization } from '../../hooks/useLocalization';
+import { capitalizeFirstLetter } from '../../i18n/capitalizeFirstLetter';
+import { useAppNavigation } from '../../navigation/useAppNavigation';
+import { selectSelectedMonth } from '../../redux/slices/calendarSlice';
+import { ReportScreen } from './ReportScreen';
 
 export function PreviewScreen(): ReactNode {
-  const { t } = useLocalization();
-  return <Screen header={<Header title={t('common.tabs.Preview')} />} />;
+  const { t, formatMonth } = useLocalization();
+  const navigation = useAppNavigation();
+  const month = useAppSelector(selectSelectedMonth);
+  return (
+    <ReportScreen
+      month={month}
+      header={
+        <Header
+          title={t('common.tabs.Preview')}
+          subtitle={capitalizeFirstLetter(formatMonth(month, 'withYear'))}
+        >
+          <IconButton
+            icon={FolderOpen}
+            label={t('archives.title')}
+            onPress={() => navigation.navigate('Archives')}
+          />
+          <MonthSwitcher />
+        </Header>
+      }
+    />
+  );
 }

@@ -1,0 +1,16 @@
+import Lock1 from 'iconsax-react-nativejs/dist/cjs/Lock1';
+import type { ReactNode } from 'react';
+import { EmptyState } from '../../components/EmptyState';
+import { useLocalization } from '../../hooks/useLocalization';
+
+export function UnsupportedReport(): ReactNode {
+  const { t } = useLocalization();
+  return (
+    <EmptyState
+      icon={Lock1}
+      tone="warning"
+      title={t('archives.unsupportedTitle')}
+      message={t('export.errors.unsupportedSnapshot')}
+    />
+  );
+}

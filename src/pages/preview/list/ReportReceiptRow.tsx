@@ -1,0 +1,45 @@
+import type { ReactNode } from 'react';
+import type { CurrencyCode } from '../../../domain/money/Cents';
+import type { ReportReceipt } from '../../../domain/report/MonthlyReport';
+import { useLocalization } from '../../../hooks/useLocalization';
+import { useAppNavigation } from '../../../navigation/useAppNavigation';
+import { ReportRow } from './ReportRow';
+
+interface ReportReceiptRowProps {
+  receipt: ReportReceipt;
+  /** The currency of the report. */
+  currency: CurrencyCode;
+}
+
+export function ReportReceiptRow({ receipt, currency }: ReportReceiptRowProps): ReactNode {
+  const { t, formatAmount, formatDate } = useLocalization();
+  const navigation = useAppNavigation();
+  const { number, status, date } = receipt;
+  const claimedText = formatAmount(receipt.claimedAmount ?? 0, currency);
+  const invoiceText = formatAmount(receipt.invoiceAmount ?? 0, receipt.invoiceCurrency);
+  const valueCaption =
+    invoiceText === claimedText
+      ? undefined
+      : t('preview.receipt.invoiceAmount', { amount: invoiceText });
+  // An unconfirmed receipt shows no amount, so that the listed amounts add up to the total.
+  const statusProps =
+    status === 'confirmed'
+      ? { value: claimedText, valueCaption }
+      : {
+          valueCaption: t('preview.receipt.notCounted'),
+          badgeLabel: t(`preview.receipt.${status}`),
+        };
+  return (
+    <ReportRow
+      {...statusProps}
+      tile={{ number, label: String(number), tone: status === 'confirmed' ? 'neutral' : 'warning' }}
+      title={receipt.merchant || t('preview.receipt.unnamed')}
+      details={[
+        date && formatDate(date, 'short'),
+        receipt.categoryName,
+        receipt.imagePath === null && t('preview.receipt.withoutFile'),
+      ]}
+      onPress={() => navigation.navigate('ReceiptReview', { receiptId: receipt.id })}
+    />
+  );
+}
