@@ -17,3 +17,18 @@ export function describeDay(
     .filter(Boolean)
     .join(' · ');
 }
+
+/** Returns the label of a calendar cell, such as "Thursday 18 March 2027, Draft, 8 h". */
+export function describeDayForScreenReader(
+  day: DayEntry,
+  { t, formatDate, formatHours }: Localization,
+): string {
+  return [
+    formatDate(day.date, 'full'),
+    t(`common.dayStatus.${day.status}`),
+    day.leaveKind !== 'none' && t(`common.leaveKind.${day.leaveKind}`),
+    day.status !== 'empty' && formatHours(sumHours(day.hours)),
+  ]
+    .filter(Boolean)
+    .join(', ');
+}

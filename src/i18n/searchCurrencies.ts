@@ -1,3 +1,4 @@
+import { matchesQuery } from '../domain/input/matchesQuery';
 import type { CurrencyCode } from '../domain/money/Cents';
 import { CURRENCY_CODES } from '../domain/money/currencyCodes';
 
@@ -33,13 +34,8 @@ export function listCurrencies(locale: string, firstCode: CurrencyCode): Currenc
   }));
 }
 
-function removeCaseAndAccents(text: string): string {
-  return text.normalize('NFD').replace(/\p{M}/gu, '').toLowerCase();
-}
-
 export function searchCurrencies(currencies: CurrencyOption[], query: string): CurrencyOption[] {
-  const searchText = removeCaseAndAccents(query.trim());
   return currencies.filter(({ code, name, symbol }) =>
-    removeCaseAndAccents(`${code} ${name} ${symbol}`).includes(searchText),
+    matchesQuery(`${code} ${name} ${symbol}`, query),
   );
 }

@@ -1,5 +1,8 @@
 import type { Icon } from 'iconsax-react-nativejs';
+import CalendarEdit from 'iconsax-react-nativejs/dist/cjs/CalendarEdit';
 import Edit2 from 'iconsax-react-nativejs/dist/cjs/Edit2';
+import Flash from 'iconsax-react-nativejs/dist/cjs/Flash';
+import Minus from 'iconsax-react-nativejs/dist/cjs/Minus';
 import Moon from 'iconsax-react-nativejs/dist/cjs/Moon';
 import RecordCircle from 'iconsax-react-nativejs/dist/cjs/RecordCircle';
 import Sun1 from 'iconsax-react-nativejs/dist/cjs/Sun1';
@@ -16,3 +19,7 @@ export const DAY_APPEARANCE: Record<DayStatus | 'leave' | 'recovery', { tone: To
     leave: { tone: 'leave', icon: Sun1 },
     recovery: { tone: 'recovery', icon: Moon },
   };
+
+export const TEMPLATE_ICONS = { dayType: CalendarEdit, shortcut: Flash };
+
+export const DAY_OFF_ICON = Minus;

@@ -1,4 +1,5 @@
 import isDeepEqual from 'fast-deep-equal';
+import type { IsoDate } from '../calendar/IsoDate';
 import type { Place } from '../catalog/Place';
 import type { CategoryHours, DayEntry, LeaveKind } from './DayEntry';
 
@@ -55,4 +56,9 @@ export function hasWorkValues(day: DayEntry): boolean {
 /** Compares what the user sees, which excludes `status` and `kmSource`. */
 export function hasSameContent(first: DayEntry, second: DayEntry): boolean {
   return isDeepEqual(first, { ...second, status: first.status, kmSource: first.kmSource });
+}
+
+/** Copies `source` to `date`. A later change of place may replace the copied distance. */
+export function copyDay(source: DayEntry, date: IsoDate): DayEntry {
+  return { ...source, date, kmSource: 'place', status: 'draft' };
 }

@@ -1,6 +1,7 @@
-import { createSlice, original, type PayloadAction } from '@reduxjs/toolkit';
+import { createSlice, current, type PayloadAction } from '@reduxjs/toolkit';
 import type { IsoDate } from '../../domain/calendar/IsoDate';
 import type { DayEntry } from '../../domain/day/DayEntry';
+import { hasSameContent } from '../../domain/day/editDay';
 
 /** The unsaved state of one day. */
 export interface DayEdit {
@@ -22,9 +23,10 @@ export const dayEditsSlice = createSlice({
     setDayEdit(state, { payload: edit }: PayloadAction<DayEdit>) {
       state[edit.day.date] = edit;
     },
-    /** Removes `edit`, unless the user has replaced it by typing on while it was being saved. */
+    /** Removes `edit`, unless the user changed the day again while it was being saved. */
     removeDayEdit(state, { payload: edit }: PayloadAction<DayEdit>) {
-      if (original(state)?.[edit.day.date] === edit) {
+      const currentEdit = state[edit.day.date];
+      if (currentEdit && hasSameContent(current(currentEdit.day), edit.day)) {
         delete state[edit.day.date];
       }
     },

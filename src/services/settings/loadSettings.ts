@@ -3,9 +3,12 @@ import type { Catalog } from '../../domain/catalog/Catalog';
 import type { RatePeriod } from '../../domain/rates/RatePeriod';
 import { DEFAULT_REPORT_DETAILS } from '../../domain/records/defaultRecords';
 import type { ReportDetails } from '../../domain/report/ReportDetails';
-import { EMPTY_WEEKLY_SCHEDULE, type WeeklySchedule } from '../../domain/schedule/WeeklySchedule';
+import type { WeeklySchedule } from '../../domain/schedule/WeeklySchedule';
 import { findRecord, listRecords } from '../../infrastructure/database/readRecords';
-import { readCatalog } from '../../infrastructure/database/repositories/catalogRepository';
+import {
+  readCatalog,
+  readWeeklySchedule,
+} from '../../infrastructure/database/repositories/catalogRepository';
 import { listArchivedMonths } from '../../infrastructure/database/repositories/monthRepository';
 import type { ServiceContext } from '../ServiceContext';
 
@@ -24,8 +27,7 @@ export function loadSettings({ database }: ServiceContext): Promise<Settings> {
     ratePeriods: await listRecords(session, 'ratePeriod'),
     reportDetails:
       (await findRecord(session, 'reportDetails', 'default')) ?? DEFAULT_REPORT_DETAILS,
-    weeklySchedule:
-      (await findRecord(session, 'weeklySchedule', 'default')) ?? EMPTY_WEEKLY_SCHEDULE,
+    weeklySchedule: await readWeeklySchedule(session),
     archivedMonths: await listArchivedMonths(session),
   }));
 }

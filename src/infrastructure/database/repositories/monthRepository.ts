@@ -1,11 +1,11 @@
-import { and, between, eq, isNull } from 'drizzle-orm';
+import { and, between, desc, eq, isNull, lt, ne } from 'drizzle-orm';
 import type { IsoDate } from '../../../domain/calendar/IsoDate';
 import type { IsoMonth } from '../../../domain/calendar/IsoMonth';
 import type { DayEntry } from '../../../domain/day/DayEntry';
 import type { Receipt } from '../../../domain/receipt/Receipt';
 import { compareReceipts } from '../../../domain/receipt/compareReceipts';
 import type { Session } from '../Database';
-import { listRecords } from '../readRecords';
+import { findRecord, listRecords } from '../readRecords';
 import { dayEntries, monthArchives, receipts } from '../schema';
 
 /** Returns the non-empty days from `firstDate` to `lastDate` inclusive, in date order. */
@@ -19,6 +19,21 @@ export function listDaysBetween(
 
 export function listMonthDays(session: Session, month: IsoMonth): Promise<DayEntry[]> {
   return listDaysBetween(session, `${month}-01`, `${month}-31`);
+}
+
+/** Returns the latest day before `beforeDate` that has hours and is neither leave nor recovery. */
+export async function findLastWorkingDay(
+  session: Session,
+  beforeDate: IsoDate,
+): Promise<DayEntry | undefined> {
+  const { date, deletedAt, leaveKind, hours } = dayEntries;
+  const [row] = await session.orm
+    .select({ date })
+    .from(dayEntries)
+    .where(and(lt(date, beforeDate), isNull(deletedAt), eq(leaveKind, 'none'), ne(hours, [])))
+    .orderBy(desc(date))
+    .limit(1);
+  return row && findRecord(session, 'dayEntry', row.date);
 }
 
 /** Returns the receipts claimed in `month`, in report order. */

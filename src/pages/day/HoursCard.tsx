@@ -1,0 +1,84 @@
+import Add from 'iconsax-react-nativejs/dist/cjs/Add';
+import type { ReactNode } from 'react';
+import { shallowEqual } from 'react-redux';
+import { ListCard } from '../../components/Card';
+import { TextButton } from '../../components/TextButton';
+import { HoursStepper } from '../../components/form/HoursStepper';
+import type { NamedCategory } from '../../domain/catalog/Category';
+import { getUnusedColor } from '../../domain/catalog/getUnusedColor';
+import { getCategoryHours } from '../../domain/day/editDay';
+import { useCatalog } from '../../hooks/useCatalog';
+import { useDialogs } from '../../hooks/useDialogs';
+import { useLocalization } from '../../hooks/useLocalization';
+import { useService } from '../../hooks/useService';
+import { addCategory } from '../../services/catalog/addCatalogItems';
+import { HoursSummary } from './HoursSummary';
+import { setHoursText } from './dayEdit';
+import { useDayEdit, useEditValue, useOpenDay } from './useDayEdit';
+
+function CategoryRow({ category: { id, name, color } }: { category: NamedCategory }): ReactNode {
+  const { formatPlainNumber } = useLocalization();
+  const { isReadOnly } = useOpenDay();
+  const { updateEdit } = useDayEdit();
+  const text = useEditValue(
+    ({ day, hoursTexts }) => hoursTexts[id] ?? formatPlainNumber(getCategoryHours(day.hours, id)),
+  );
+  return (
+    <HoursStepper
+      name={name}
+      color={color}
+      text={text}
+      isReadOnly={isReadOnly}
+      onChangeText={(newText) => updateEdit((edit) => setHoursText(edit, id, newText))}
+    />
+  );
+}
+
+export function HoursCard({ otherDaysHours }: { otherDaysHours: number }): ReactNode {
+  const { t } = useLocalization();
+  const catalog = useCatalog();
+  const { isReadOnly } = useOpenDay();
+  const { promptForName } = useDialogs();
+  const createCategory = useService(addCategory);
+  // A hidden category keeps its row on a day that uses it.
+  const categories = useEditValue(
+    ({ day, hoursTexts }) =>
+      catalog.categories.filter(
+        ({ id, kind, archived }) =>
+          kind === 'hours' &&
+          (!archived || id in hoursTexts || getCategoryHours(day.hours, id) > 0),
+      ),
+    shallowEqual,
+  );
+
+  function promptForCategory(): void {
+    const color = getUnusedColor(catalog.categories, 'hours');
+    promptForName({
+      title: t('day.newCategory.title'),
+      message: t('day.newCategory.message'),
+      label: t('day.nameLabel'),
+      placeholder: t('day.newCategory.placeholder'),
+      takenNames: categories.map(({ name }) => name),
+      onSubmit: async (name) =>
+        (await createCategory({ name, kind: 'hours', color, percentageField: null })).isSuccess,
+    });
+  }
+
+  return (
+    <ListCard>
+      <HoursSummary categories={categories} otherDaysHours={otherDaysHours} />
+      {categories.map((category) => (
+        <CategoryRow key={category.id} category={category} />
+      ))}
+      {!isReadOnly && (
+        <TextButton
+          icon={Add}
+          label={
+            categories.length > 0 ? t('day.newCategory.action') : t('day.newCategory.firstAction')
+          }
+          onPress={promptForCategory}
+        />
+      )}
+    </ListCard>
+  );
+}

@@ -1,0 +1,70 @@
+import Add from 'iconsax-react-nativejs/dist/cjs/Add';
+import Copy from 'iconsax-react-nativejs/dist/cjs/Copy';
+import Flash from 'iconsax-react-nativejs/dist/cjs/Flash';
+import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+import { Chip } from '../../components/Chip';
+import { listTemplates } from '../../domain/day/DayTemplate';
+import { copyDay } from '../../domain/day/editDay';
+import { useCatalog } from '../../hooks/useCatalog';
+import { useLocalization } from '../../hooks/useLocalization';
+import { getQueryData } from '../../redux/getQueryData';
+import { useLastWorkingDayQuery } from '../../redux/queries/dayQueries';
+import { SPACING } from '../../theme/metrics';
+import { useDayEdit, useEditValue, useOpenDay } from './useDayEdit';
+import { useTemplateActions } from './useTemplateActions';
+
+/** The one-tap ways to fill in a day. */
+export function TemplateChips(): ReactNode {
+  const { t } = useLocalization();
+  const catalog = useCatalog();
+  const { date } = useOpenDay().storedDay;
+  const { overwriteDay } = useDayEdit();
+  const { selectTemplate, promptForDayType } = useTemplateActions();
+  const lastWorkingDay = getQueryData(useLastWorkingDayQuery(date));
+  const dayTypeId = useEditValue(({ day }) => day.dayTypeId);
+  const isEmpty = useEditValue(({ day }) => day.status === 'empty');
+
+  return (
+    <ScrollView
+      horizontal
+      role="group"
+      aria-label={t('day.templates')}
+      keyboardShouldPersistTaps="handled"
+      showsHorizontalScrollIndicator={false}
+      style={styles.scrollView}
+      contentContainerStyle={styles.content}
+    >
+      {isEmpty && lastWorkingDay && (
+        <Chip
+          label={t('day.sameAsLastWorkingDay')}
+          icon={Copy}
+          onPress={() => overwriteDay(() => copyDay(lastWorkingDay, date))}
+        />
+      )}
+      {listTemplates(catalog).map((template) => {
+        const isShortcut = template.kind === 'shortcut';
+        return (
+          <Chip
+            key={template.id}
+            label={template.name}
+            icon={isShortcut ? Flash : undefined}
+            isSelected={isShortcut ? undefined : template.id === dayTypeId}
+            onPress={() => selectTemplate(template)}
+          />
+        );
+      })}
+      <Chip
+        label={t('day.newDayType.action')}
+        icon={Add}
+        isDisabled={isEmpty}
+        onPress={promptForDayType}
+      />
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  scrollView: { flexGrow: 0, marginHorizontal: -SPACING.gutter, marginVertical: -3 },
+  content: { gap: 8, paddingHorizontal: SPACING.gutter },
+});

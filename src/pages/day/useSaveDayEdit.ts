@@ -1,0 +1,31 @@
+import { useAppDispatch } from '../../hooks/useAppStore';
+import { useLocalization } from '../../hooks/useLocalization';
+import { useService } from '../../hooks/useService';
+import { useToast } from '../../hooks/useToast';
+import { removeDayEdit, type DayEdit } from '../../redux/slices/dayEditsSlice';
+import { saveDayEntry } from '../../services/days/saveDayEntry';
+import { findEditError } from './dayEdit';
+
+/**
+ * Returns `saveEdit`, which resolves with whether the day was saved. An invalid edit or a failed
+ * write shows a message and keeps the edit.
+ */
+export function useSaveDayEdit(): (edit: DayEdit, status: 'draft' | 'checked') => Promise<boolean> {
+  const localization = useLocalization();
+  const dispatch = useAppDispatch();
+  const showToast = useToast();
+  const saveDay = useService(saveDayEntry);
+
+  return async (edit, status) => {
+    const message = findEditError(edit, localization);
+    if (message) {
+      showToast({ kind: 'error', message });
+      return false;
+    }
+    const { isSuccess } = await saveDay(edit.day, status);
+    if (isSuccess) {
+      dispatch(removeDayEdit(edit));
+    }
+    return isSuccess;
+  };
+}
