@@ -1,9 +1,19 @@
 import type { ReactNode } from 'react';
-import { Header } from '../../components/screen/Header';
+import { LoadingState } from '../../components/LoadingState';
 import { Screen } from '../../components/screen/Screen';
-import { useLocalization } from '../../hooks/useLocalization';
+import { useAppSelector } from '../../hooks/useAppStore';
+import { useMonthDays } from '../../hooks/useMonthDays';
+import { selectSelectedMonth } from '../../redux/slices/calendarSlice';
+import { MonthCalendar } from './MonthCalendar';
 
 export function MonthScreen(): ReactNode {
-  const { t } = useLocalization();
-  return <Screen header={<Header title={t('common.tabs.Month')} />} />;
+  const monthDays = useMonthDays(useAppSelector(selectSelectedMonth));
+  if (!monthDays) {
+    return (
+      <Screen>
+        <LoadingState />
+      </Screen>
+    );
+  }
+  return <MonthCalendar {...monthDays} />;
 }

@@ -1,0 +1,103 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { AppText } from '../../components/AppText';
+import { Row } from '../../components/Stack';
+import { Touchable } from '../../components/Touchable';
+import { DAY_APPEARANCE } from '../../components/day/dayAppearance';
+import { getDayOfMonth } from '../../domain/calendar/IsoDate';
+import { sumHours, type DayEntry } from '../../domain/day/DayEntry';
+import { useLocalization } from '../../hooks/useLocalization';
+import { describeDayForScreenReader } from '../../i18n/describeDay';
+import { RADIUS } from '../../theme/metrics';
+import { COMPACT_MAX_FONT_SCALE } from '../../theme/typography';
+import { useTheme } from '../../theme/useTheme';
+
+interface DayCellProps {
+  day: DayEntry;
+  isToday: boolean;
+  isWorkingDay: boolean;
+  /** `undefined` unless the user is selecting days. */
+  isSelected?: boolean;
+  onPress: () => void;
+  onLongPress?: () => void;
+}
+
+function DayDetails({ day }: { day: DayEntry }): ReactNode {
+  const { formatNumber } = useLocalization();
+  const { tones } = useTheme().colors;
+  const status = DAY_APPEARANCE[day.status];
+  const leave = day.leaveKind === 'none' ? undefined : DAY_APPEARANCE[day.leaveKind];
+  return (
+    <>
+      {day.status === 'draft' && (
+        <status.icon size={10} variant="Bold" color={tones[status.tone].foreground} />
+      )}
+      {leave && <leave.icon size={14} variant="Bold" color={tones[leave.tone].foreground} />}
+      {!leave && day.status !== 'empty' && (
+        <AppText variant="small" tone={status.tone} allowFontScaling={false}>
+          {formatNumber(sumHours(day.hours))}
+        </AppText>
+      )}
+    </>
+  );
+}
+
+export function DayCell({
+  day,
+  isToday,
+  isWorkingDay,
+  isSelected,
+  onPress,
+  onLongPress,
+}: DayCellProps): ReactNode {
+  const localization = useLocalization();
+  const { colors } = useTheme();
+  const SelectedIcon = DAY_APPEARANCE.checked.icon;
+  const { foreground, background } = isSelected
+    ? { foreground: colors.onPrimary, background: colors.primary }
+    : colors.tones[DAY_APPEARANCE[day.status].tone];
+  const isFilled = isSelected || isWorkingDay || day.status !== 'empty';
+
+  return (
+    <Touchable
+      role={isSelected === undefined ? 'button' : 'checkbox'}
+      aria-label={describeDayForScreenReader(day, localization)}
+      aria-checked={isSelected}
+      hitSlop={2}
+      onPress={onPress}
+      onLongPress={onLongPress}
+      style={[
+        styles.cell,
+        isFilled && { backgroundColor: background },
+        isToday && { borderColor: colors.brand },
+      ]}
+    >
+      <AppText
+        variant="bodyStrong"
+        color={foreground}
+        maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+      >
+        {getDayOfMonth(day.date)}
+      </AppText>
+      <Row gap={1} style={styles.details}>
+        {isSelected ? (
+          <SelectedIcon size={14} variant="Bold" color={foreground} />
+        ) : (
+          <DayDetails day={day} />
+        )}
+      </Row>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  cell: {
+    minHeight: 52,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderWidth: 2,
+    borderColor: 'transparent',
+    borderRadius: RADIUS.input,
+  },
+  details: { height: 17 },
+});

@@ -1,0 +1,55 @@
+import Clock from 'iconsax-react-nativejs/dist/cjs/Clock';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { AppText } from '../../components/AppText';
+import { Card } from '../../components/Card';
+import { IconTile } from '../../components/IconTile';
+import { Row } from '../../components/Stack';
+import { DAY_APPEARANCE } from '../../components/day/dayAppearance';
+import { sumHours, type DayEntry } from '../../domain/day/DayEntry';
+import { useLocalization } from '../../hooks/useLocalization';
+
+const COUNTED_STATUSES = ['checked', 'draft'] as const;
+
+export function MonthTotals({ days }: { days: DayEntry[] }): ReactNode {
+  const { t, formatHours, formatNumber } = useLocalization();
+  const totals = [
+    {
+      label: t('month.total'),
+      value: formatHours(sumHours(days.flatMap((day) => day.hours))),
+      icon: Clock,
+      tone: 'primary' as const,
+    },
+    ...COUNTED_STATUSES.map((status) => ({
+      label: t(`month.count.${status}`),
+      value: formatNumber(days.filter((day) => day.status === status).length),
+      ...DAY_APPEARANCE[status],
+    })),
+  ];
+  return (
+    <Row align="stretch" isWrapping>
+      {totals.map(({ label, value, icon, tone }) => (
+        <Card
+          key={tone}
+          accessible
+          role="group"
+          aria-label={`${label}, ${value}`}
+          style={styles.card}
+        >
+          <IconTile icon={icon} tone={tone} />
+          <AppText variant="figure" style={styles.value}>
+            {value}
+          </AppText>
+          <AppText variant="caption" tone="neutral">
+            {label}
+          </AppText>
+        </Card>
+      ))}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexGrow: 1, minWidth: '27%', gap: 0, paddingHorizontal: 14, paddingVertical: 12 },
+  value: { marginTop: 6 },
+});

@@ -1,0 +1,107 @@
+import Eraser from 'iconsax-react-nativejs/dist/cjs/Eraser';
+import { useState, type ReactNode } from 'react';
+import { Button } from '../../components/Button';
+import { DividedList } from '../../components/DividedList';
+import { RadioRow } from '../../components/RadioRow';
+import { TemplateRadioRow } from '../../components/day/TemplateRadioRow';
+import { DAY_APPEARANCE } from '../../components/day/dayAppearance';
+import type { DayEntry } from '../../domain/day/DayEntry';
+import { listTemplates } from '../../domain/day/DayTemplate';
+import type { DayAction } from '../../domain/day/applyDayAction';
+import { useCatalog } from '../../hooks/useCatalog';
+import { useDialogs } from '../../hooks/useDialogs';
+import { useLocalization } from '../../hooks/useLocalization';
+import { useService } from '../../hooks/useService';
+import { useUndoToast } from '../../hooks/useUndoToast';
+import { applyActionToDays } from '../../services/days/applyActionToDays';
+import { CalendarSheet } from './CalendarSheet';
+import { formatDayRanges } from './formatDayRanges';
+
+interface MultiDaySheetProps {
+  isOpen: boolean;
+  /** The selected days. */
+  days: DayEntry[];
+  onClose: () => void;
+}
+
+const BUILT_IN_ACTIONS = [
+  { kind: 'leave', ...DAY_APPEARANCE.leave },
+  { kind: 'recovery', ...DAY_APPEARANCE.recovery },
+  { kind: 'check', ...DAY_APPEARANCE.checked },
+  { kind: 'clear', icon: Eraser, tone: 'danger' },
+] as const;
+
+export function MultiDaySheet({ isOpen, days, onClose }: MultiDaySheetProps): ReactNode {
+  const { t } = useLocalization();
+  const templates = listTemplates(useCatalog());
+  const { confirmAction } = useDialogs();
+  const applyAction = useService(applyActionToDays);
+  const showUndoToast = useUndoToast();
+  const [chosenAction, setChosenAction] = useState<DayAction>();
+  const action = chosenAction ?? templates[0] ?? BUILT_IN_ACTIONS[0];
+  const dates = days.map((day) => day.date);
+  const count = dates.length;
+
+  async function confirmOverwrite(): Promise<boolean> {
+    const filledCount = days.filter((day) => day.status !== 'empty').length;
+    if (filledCount === 0 || action.kind === 'check') {
+      return true;
+    }
+    const operation = action.kind === 'clear' ? 'clear' : 'replace';
+    return confirmAction({
+      title: t(`month.multiDay.${operation}Title`, { count: filledCount }),
+      message: t(`month.multiDay.${operation}Message`),
+      confirmLabel: t(`month.multiDay.${operation}`),
+      isDestructive: operation === 'clear',
+    });
+  }
+
+  async function handleApply(): Promise<void> {
+    if (!(await confirmOverwrite())) {
+      return;
+    }
+    const result = await applyAction(dates, action);
+    if (result.isSuccess) {
+      onClose();
+      showUndoToast(t('month.multiDay.applied', { count }), result.value);
+    }
+  }
+
+  return (
+    <CalendarSheet
+      isOpen={isOpen}
+      onClose={onClose}
+      title={count > 0 ? t('month.multiDay.title', { count }) : t('month.multiDay.emptyTitle')}
+      subtitle={count > 0 ? formatDayRanges(dates) : t('month.multiDay.emptySubtitle')}
+      footer={
+        <Button
+          label={count > 0 ? t('month.multiDay.applyTo', { count }) : t('month.multiDay.apply')}
+          variant="primary"
+          isDisabled={count === 0}
+          onPress={handleApply}
+        />
+      }
+    >
+      <DividedList>
+        {templates.map((template) => (
+          <TemplateRadioRow
+            key={template.id}
+            template={template}
+            isSelected={'id' in action && action.id === template.id}
+            onPress={() => setChosenAction(template)}
+          />
+        ))}
+        {BUILT_IN_ACTIONS.map(({ kind, icon, tone }) => (
+          <RadioRow
+            key={kind}
+            icon={icon}
+            tone={tone}
+            title={t(`month.multiDay.${kind}`)}
+            isSelected={action.kind === kind}
+            onPress={() => setChosenAction({ kind })}
+          />
+        ))}
+      </DividedList>
+    </CalendarSheet>
+  );
+}

@@ -1,0 +1,108 @@
+import TickCircle from 'iconsax-react-nativejs/dist/cjs/TickCircle';
+import type { ReactNode } from 'react';
+import { Button } from '../../components/Button';
+import { ListCard } from '../../components/Card';
+import { EmptyState } from '../../components/EmptyState';
+import { IconButton } from '../../components/IconButton';
+import { ListRow } from '../../components/ListRow';
+import { LoadingState } from '../../components/LoadingState';
+import { Column, Row } from '../../components/Stack';
+import { BackHeader } from '../../components/screen/BackHeader';
+import { Screen } from '../../components/screen/Screen';
+import type { IsoDate } from '../../domain/calendar/IsoDate';
+import { useCatalog } from '../../hooks/useCatalog';
+import { useLocalization } from '../../hooks/useLocalization';
+import { useMonthDays } from '../../hooks/useMonthDays';
+import { useService } from '../../hooks/useService';
+import { useUndoToast } from '../../hooks/useUndoToast';
+import { capitalizeFirstLetter } from '../../i18n/capitalizeFirstLetter';
+import { describeDay } from '../../i18n/describeDay';
+import type { ScreenProps } from '../../navigation/RootParamList';
+import { applyActionToDays } from '../../services/days/applyActionToDays';
+
+export function UncheckedDaysScreen({
+  navigation,
+  route,
+}: ScreenProps<'UncheckedDays'>): ReactNode {
+  const { month } = route.params;
+  const localization = useLocalization();
+  const { t, formatDate, formatMonth } = localization;
+  const catalog = useCatalog();
+  const applyAction = useService(applyActionToDays);
+  const showUndoToast = useUndoToast();
+  const draftDays = useMonthDays(month)?.days.filter((day) => day.status === 'draft');
+  const header = (
+    <BackHeader
+      title={t('month.unchecked.title')}
+      subtitle={capitalizeFirstLetter(formatMonth(month, 'withYear'))}
+    />
+  );
+
+  async function checkDays(dates: IsoDate[]): Promise<void> {
+    const result = await applyAction(dates, { kind: 'check' });
+    if (result.isSuccess) {
+      showUndoToast(t('month.unchecked.done', { count: dates.length }), result.value);
+    }
+  }
+
+  if (!draftDays) {
+    return (
+      <Screen header={header}>
+        <LoadingState />
+      </Screen>
+    );
+  }
+  if (draftDays.length === 0) {
+    return (
+      <Screen
+        header={header}
+        footer={
+          <Button label={t('common.actions.done')} variant="primary" onPress={navigation.goBack} />
+        }
+      >
+        <EmptyState
+          icon={TickCircle}
+          tone="success"
+          title={t('month.unchecked.emptyTitle')}
+          message={t('month.unchecked.emptyMessage')}
+        />
+      </Screen>
+    );
+  }
+  return (
+    <Screen
+      header={header}
+      footer={
+        <Button
+          label={t('month.unchecked.checkAll')}
+          icon={TickCircle}
+          variant="primary"
+          onPress={() => checkDays(draftDays.map((day) => day.date))}
+        />
+      }
+    >
+      <ListCard>
+        {draftDays.map((day) => {
+          const dateText = formatDate(day.date, 'shortWithWeekday');
+          return (
+            <Row key={day.date}>
+              <Column isFlexible>
+                <ListRow
+                  title={capitalizeFirstLetter(dateText)}
+                  subtitle={describeDay(day, catalog, localization)}
+                  onPress={() => navigation.navigate('Day', { date: day.date })}
+                />
+              </Column>
+              <IconButton
+                icon={TickCircle}
+                tone="success"
+                label={t('month.unchecked.checkDay', { date: dateText })}
+                onPress={() => checkDays([day.date])}
+              />
+            </Row>
+          );
+        })}
+      </ListCard>
+    </Screen>
+  );
+}
