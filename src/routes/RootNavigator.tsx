@@ -1,5 +1,9 @@
 import type { ReactNode } from 'react';
 import { useAppSelector } from '../hooks/useAppStore';
+import { DayScreen } from '../pages/day/DayScreen';
+import { OnboardingScreen } from '../pages/onboarding/OnboardingScreen';
+import { UncheckedDaysScreen } from '../pages/uncheckedDays/UncheckedDaysScreen';
+import { UsualWeekScreen } from '../pages/usualWeek/UsualWeekScreen';
 import { selectPreferences } from '../redux/selectors';
 import { MainTabs } from './MainTabs';
 import { RootStack } from './RootStack';
@@ -13,9 +17,16 @@ export function RootNavigator(): ReactNode {
   const isOnboarded = useAppSelector((state) => selectPreferences(state).isOnboarded);
   return (
     <RootStack.Navigator screenOptions={{ headerShown: false }}>
-      <RootStack.Screen name="Tabs" component={MainTabs} />
+      {isOnboarded ? (
+        <RootStack.Screen name="Tabs" component={MainTabs} />
+      ) : (
+        <RootStack.Screen name="Onboarding" component={OnboardingScreen} />
+      )}
       {/* A new navigationKey closes these screens when onboarding ends or all data is deleted. */}
       <RootStack.Group navigationKey={isOnboarded ? 'onboarded' : 'onboarding'}>
+        <RootStack.Screen name="Day" component={DayScreen} />
+        <RootStack.Screen name="UncheckedDays" component={UncheckedDaysScreen} />
+        <RootStack.Screen name="UsualWeek" component={UsualWeekScreen} />
         {RECEIPT_ROUTES}
         {REPORT_ROUTES}
         {SETTINGS_ROUTES}
