@@ -1,11 +1,22 @@
 import type { BackgroundTask } from './BackgroundTask';
 import type { ServiceContext } from './ServiceContext';
+import { createRecognitionQueue } from './receipts/createRecognitionQueue';
+import type { SyncScheduler } from './sync/SyncScheduler';
+import { createSyncScheduler } from './sync/createSyncScheduler';
+import { createWatchLink } from './watch/createWatchLink';
 
 /** The service context of a running app, with its long-lived tasks. */
 export interface AppServices extends ServiceContext {
+  syncScheduler: SyncScheduler;
   backgroundTasks: BackgroundTask[];
 }
 
 export function createAppServices(context: ServiceContext): AppServices {
-  return { ...context, backgroundTasks: [] };
+  const syncScheduler = createSyncScheduler(context);
+  const backgroundTasks = [
+    createRecognitionQueue(context),
+    syncScheduler,
+    createWatchLink(context),
+  ];
+  return { ...context, syncScheduler, backgroundTasks };
 }

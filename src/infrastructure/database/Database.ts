@@ -1,3 +1,4 @@
+import type { Mutex } from 'async-mutex';
 import type { SqliteRemoteDatabase } from 'drizzle-orm/sqlite-proxy';
 import type { RecordType } from '../../domain/records/RecordType';
 
@@ -26,6 +27,8 @@ export interface Database {
   write<Result>(operation: (transaction: Transaction) => Promise<Result>): Promise<Result>;
   /** Calls `listener` after each commit that changed data. Returns a function that removes it. */
   addChangeListener(listener: ChangeListener): () => void;
+  /** Held from storing a file until its row commits, so that it is not removed as an orphan. */
+  storedFilesMutex: Mutex;
   /** Removes deleted content from the database file and the write-ahead log. */
   compactStorage(): Promise<void>;
   close(): Promise<void>;

@@ -49,6 +49,8 @@ function createDatabase(connection: SqliteConnection, adapters: DatabaseAdapters
       return () => listeners.delete(listener);
     },
 
+    storedFilesMutex: new Mutex(),
+
     compactStorage: () =>
       mutex.runExclusive(() => connection.executeScript('VACUUM; PRAGMA wal_checkpoint(TRUNCATE)')),
 
