@@ -2,8 +2,20 @@ import type { ReactNode } from 'react';
 import { Header } from '../../components/screen/Header';
 import { Screen } from '../../components/screen/Screen';
 import { useLocalization } from '../../hooks/useLocalization';
+import { ActivitySection } from './ActivitySection';
+import { AppSection } from './AppSection';
+import { DataSection } from './DataSection';
+import { ReimbursementSection } from './ReimbursementSection';
 
 export function SettingsScreen(): ReactNode {
   const { t } = useLocalization();
-  return <Screen header={<Header title={t('common.tabs.Settings')} />} />;
+  const subtitle = t('settings.home.storedLocally');
+  return (
+    <Screen header={<Header title={t('common.tabs.Settings')} subtitle={subtitle} />}>
+      <ActivitySection />
+      <ReimbursementSection />
+      <AppSection />
+      <DataSection />
+    </Screen>
+  );
 }
