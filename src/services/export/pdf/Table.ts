@@ -17,8 +17,8 @@ export interface TableColumn {
 
 export interface TableRow {
   cells: string[];
-  /** Also the CSS class of the row. */
-  kind?: 'header' | 'shaded' | 'total';
+  /** Also the CSS class of the row. A `note` has two cells; the second spans the other columns. */
+  kind?: 'header' | 'shaded' | 'note' | 'total';
 }
 
 export interface Table {

@@ -1,3 +1,4 @@
+import { sumNumbers } from '../../../domain/sumNumbers';
 import type { Table, TableRow } from './Table';
 import { getRowTextStyle } from './calculateColumnWidths';
 import { CELL_PADDING, type TextStyle } from './pageLayout';
@@ -13,7 +14,9 @@ export interface WrappedRow {
 
 export function wrapRow(table: Table, row: TableRow, widths: number[]): WrappedRow {
   const textStyle = getRowTextStyle(table, row.kind);
-  const cells = widths.map((width, index) =>
+  const [firstWidth = 0, ...otherWidths] = widths;
+  const cellWidths = row.kind === 'note' ? [firstWidth, sumNumbers(otherWidths)] : widths;
+  const cells = cellWidths.map((width, index) =>
     wrapText(row.cells[index] ?? '', width - 2 * CELL_PADDING, textStyle),
   );
   const lineCount = Math.max(1, ...cells.map((lines) => lines.length));

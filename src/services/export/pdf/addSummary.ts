@@ -1,7 +1,7 @@
 import type { MonthlyReport } from '../../../domain/report/MonthlyReport';
 import { capitalizeFirstLetter } from '../../../i18n/capitalizeFirstLetter';
 import type { Localization } from '../../../i18n/createLocalization';
-import { addTable, renderSectionTitle } from './addTable';
+import { addTable } from './addTable';
 import type { Paginator } from './createPaginator';
 import {
   CELL_PADDING,
@@ -11,6 +11,7 @@ import {
   type TextStyleName,
 } from './pageLayout';
 import { renderElement, renderText } from './renderElement';
+import { renderSectionTitle } from './renderTable';
 import { buildClaimTable, buildHoursTable, buildMileageTable } from './summaryTables';
 import { wrapText } from './wrapText';
 

@@ -3,7 +3,7 @@ import { splitRow, sumRowHeights, wrapHeaderRow, wrapRow, type WrappedRow } from
 import { calculateColumnWidths } from './calculateColumnWidths';
 import type { Paginator } from './createPaginator';
 import { SECTION_TITLE_HEIGHT } from './pageLayout';
-import { renderElement, renderText } from './renderElement';
+import { renderTable } from './renderTable';
 
 /** A row is split across pages only when at least this many of its lines fit on the first. */
 const MIN_SPLIT_LINE_COUNT = 8;
@@ -34,32 +34,6 @@ function splitRowsAtHeight(rows: WrappedRow[], height: number): [WrappedRow[], W
     ];
   }
   return [rows, []];
-}
-
-function renderRow(table: Table, row: WrappedRow): string {
-  const cells = table.columns.map(({ kind, header = '', isHeaderRotated }, index) => {
-    if (row.kind === 'header' && isHeaderRotated) {
-      return renderElement('th', kind, [renderText('div', 'rotated', header)]);
-    }
-    return renderText(row.kind === 'header' ? 'th' : 'td', kind, row.cells[index] ?? []);
-  });
-  return `<tr class="${row.kind ?? ''}" style="height:${sumRowHeights([row])}pt">${cells.join('')}</tr>`;
-}
-
-export function renderSectionTitle(title: string, caption = ''): string {
-  return renderElement('div', 'section-title', [
-    renderText('h2', '', title),
-    renderText('p', 'compact secondary', caption),
-  ]);
-}
-
-function renderTable(table: Table, widths: number[], rows: WrappedRow[]): string {
-  const children = [
-    ...widths.map((width) => `<col style="width:${width.toFixed(2)}pt">`),
-    ...rows.map((row) => renderRow(table, row)),
-  ];
-  const titleHtml = renderSectionTitle(table.title, table.caption);
-  return titleHtml + renderElement('table', table.textStyle, children);
 }
 
 /** Adds `table` on as many pages as it needs, with its title and its header on each. */

@@ -11,6 +11,9 @@ const NO_BREAK_SPACE = '\u00A0';
 const MIN_TEXT_COLUMNS_WIDTH = 200;
 /** A longer name would make the header of a narrow column too tall. */
 const MAX_HEADER_LENGTH = 30;
+const MIN_CATEGORY_COLUMN_WIDTH = 28;
+/** A longer note gets a full-width row under its day. */
+const MAX_COLUMN_NOTE_LENGTH = 60;
 
 interface DayColumn extends TableColumn {
   formatCell(day: ReportDay): string;
@@ -38,16 +41,16 @@ function listTextColumns(localization: Localization): DayColumn[] {
     {
       header: t('export.columns.dayType'),
       kind: 'text',
-      weight: 1,
+      weight: 3,
       formatCell: (day) => formatDayType(day, localization),
     },
     {
       header: t('export.columns.place'),
       kind: 'text',
-      weight: 1,
+      weight: 3,
       formatCell: (day) => day.placeName ?? '',
     },
-    { header: t('export.columns.note'), kind: 'text', weight: 2, formatCell: (day) => day.note },
+    { header: t('export.columns.note'), kind: 'text', weight: 4, formatCell: (day) => day.note },
   ];
 }
 
@@ -84,6 +87,7 @@ function listCategoryColumns(
   return report.hoursByCategory.map((category) => ({
     header: category.name,
     isHeaderRotated,
+    minWidth: MIN_CATEGORY_COLUMN_WIDTH,
     kind: 'number',
     formatCell: (day) => {
       const hours = getCategoryHours(day, category.categoryId);
@@ -100,12 +104,19 @@ function createCategoryListColumn(
   return {
     header: t('export.pdf.hoursByCategory'),
     kind: 'text',
-    weight: 3,
+    weight: 5,
     formatCell: (day) =>
       listDayHours(day, report)
         .map(({ name, hours }) => name + NO_BREAK_SPACE + formatHours(hours))
         .join('; '),
   };
+}
+
+function listDayRows(day: ReportDay, columns: DayColumn[]): TableRow[] {
+  const isNoteLong = day.note.length > MAX_COLUMN_NOTE_LENGTH;
+  const cells = columns.map((column) => column.formatCell(isNoteLong ? { ...day, note: '' } : day));
+  const row: TableRow = { kind: isWeekend(day.date) ? 'shaded' : undefined, cells };
+  return isNoteLong ? [row, { kind: 'note', cells: [cells[0] ?? '', day.note] }] : [row];
 }
 
 function assembleTable(
@@ -119,10 +130,7 @@ function assembleTable(
     ...hoursColumns,
     ...listTotalColumns(report, localization),
   ];
-  const dayRows = report.days.map((day): TableRow => ({
-    kind: isWeekend(day.date) ? 'shaded' : undefined,
-    cells: columns.map((column) => column.formatCell(day)),
-  }));
+  const dayRows = report.days.flatMap((day) => listDayRows(day, columns));
   const hasUncheckedDays = report.dayCounts.draft > 0;
   return {
     title: t('export.pdf.dailyActivity'),

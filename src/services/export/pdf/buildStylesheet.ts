@@ -65,7 +65,7 @@ footer, .heading, .section-title {
 }
 
 ${Object.entries(TEXT_STYLES).map(declareTextStyle).join('\n')}
-.display { font-size: 22pt; line-height: 30pt; font-weight: 700; letter-spacing: -0.4pt; }
+.display { font-size: 22pt; line-height: 30pt; font-weight: 700; font-variant-numeric: normal; }
 .figure { font-size: 14pt; line-height: 18pt; font-weight: 700; }
 h2 { font-size: 11pt; line-height: 15pt; font-weight: 700; }
 .bold, th, .total { font-weight: 600; }
@@ -98,6 +98,7 @@ th { ${declareFont(compact)} padding-bottom: ${compact.rowPadding / 2}pt; vertic
   transform: rotate(-90deg);
 }
 tr:first-child > *, .total > td { border-top-color: ${TEXT_COLOR}; }
+.note > td { border-top-color: transparent; }
 .shaded, .total { background: ${SHADE_COLOR}; }
 .number { text-align: right; }
 .number, .identifier { font-variant-numeric: tabular-nums; }

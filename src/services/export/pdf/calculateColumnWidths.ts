@@ -14,9 +14,11 @@ function calculateNaturalWidth(table: Table, columnIndex: number): number {
   const headerWords = isHeaderRotated ? [] : header.split(' ');
   const textWidths = [
     ...headerWords.map((word) => estimateTextWidth(word, getRowTextStyle(table, 'header'))),
-    ...table.rows.map(({ cells, kind }) =>
-      estimateTextWidth(cells[columnIndex] ?? '', getRowTextStyle(table, kind)),
-    ),
+    ...table.rows
+      .filter((row) => row.kind !== 'note')
+      .map(({ cells, kind }) =>
+        estimateTextWidth(cells[columnIndex] ?? '', getRowTextStyle(table, kind)),
+      ),
   ];
   return Math.max(minWidth, Math.max(0, ...textWidths) + 2 * CELL_PADDING);
 }
