@@ -5,6 +5,10 @@ import { LocalizedError } from '../LocalizedError';
 import type { ServiceContext } from '../ServiceContext';
 import { getReceiptEntryName } from './exportFileNames';
 import type { ZipEntry } from './writeZip';
+import { yieldToEventLoop } from './yieldToEventLoop';
+
+/** `getFileSize` blocks on a phone. */
+const RECEIPTS_PER_YIELD = 50;
 
 interface ReceiptEntry extends ZipEntry {
   byteCount: number;
@@ -33,6 +37,9 @@ export async function listReceiptEntries(
 ): Promise<ReceiptEntry[]> {
   const entries: ReceiptEntry[] = [];
   for (const receipt of report.receipts) {
+    if (receipt.number % RECEIPTS_PER_YIELD === 0) {
+      await yieldToEventLoop();
+    }
     if (receipt.imagePath === null) {
       continue;
     }

@@ -1,4 +1,3 @@
-import { concatBytes } from '@noble/hashes/utils.js';
 import JSZip from 'jszip';
 import type { FileWriter } from '../../infrastructure/device/fileStorage/FileStorage';
 import { throwIfCancelled, type ProgressOptions } from '../Progress';
@@ -6,8 +5,6 @@ import { yieldToEventLoop } from './yieldToEventLoop';
 
 const TIME_SLICE_MS = 30;
 const MILLISECONDS_PER_MINUTE = 60_000;
-/** jszip emits chunks of 16 KiB, so one write is at most 1 MiB. */
-const CHUNKS_PER_WRITE = 64;
 
 export interface ZipEntry {
   name: string;
@@ -93,8 +90,9 @@ async function writeNextOutput(
   signal?: AbortSignal,
 ): Promise<void> {
   await waitForOutput(encoder, signal);
-  while (encoder.chunks.length > 0) {
-    await writer.writeChunk(concatBytes(...encoder.chunks.splice(0, CHUNKS_PER_WRITE)));
+  // The chunks are views of the input. Joining them into one write would double the allocations.
+  for (const chunk of encoder.chunks.splice(0)) {
+    await writer.writeChunk(chunk);
     await yieldAfterTimeSlice(encoder, signal);
   }
 }
