@@ -1,0 +1,73 @@
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import ReceiptIcon from 'iconsax-react-nativejs/dist/cjs/Receipt1';
+import type { ReactNode, Ref } from 'react';
+import { ScrollView, StyleSheet, type ViewStyle } from 'react-native';
+import { CardSegment } from '../../components/CardSegment';
+import { EmptyState } from '../../components/EmptyState';
+import { Column } from '../../components/Stack';
+import type { Receipt } from '../../domain/receipt/Receipt';
+import { useIsMonthArchived } from '../../hooks/useIsMonthArchived';
+import { useLocalization } from '../../hooks/useLocalization';
+import type { MonthReceipts } from '../../services/receipts/loadReceipts';
+import { SPACING } from '../../theme/metrics';
+import { ReceiptRow } from './ReceiptRow';
+import { ReceiptTotalsCard } from './ReceiptTotalsCard';
+import { useClaimRules } from './useClaimRules';
+
+interface ReceiptListProps extends MonthReceipts {
+  listRef: Ref<FlashListRef<Receipt>>;
+  banner: ReactNode;
+  contentStyle: ViewStyle;
+}
+
+export function ReceiptList({
+  month,
+  receipts,
+  listRef,
+  banner,
+  contentStyle,
+}: ReceiptListProps): ReactNode {
+  const { t } = useLocalization();
+  const isArchived = useIsMonthArchived(month);
+  const claimRules = useClaimRules(month, receipts[0]?.claimCurrency);
+
+  if (receipts.length === 0) {
+    return (
+      <ScrollView contentContainerStyle={[contentStyle, styles.emptyContent]}>
+        {banner}
+        <EmptyState
+          icon={ReceiptIcon}
+          title={t('receipts.list.emptyTitle')}
+          message={t(
+            isArchived ? 'receipts.list.emptyArchivedMessage' : 'receipts.list.emptyMessage',
+          )}
+        />
+      </ScrollView>
+    );
+  }
+  return (
+    <FlashList
+      ref={listRef}
+      data={receipts}
+      keyExtractor={(receipt) => receipt.id}
+      contentContainerStyle={contentStyle}
+      maintainVisibleContentPosition={{ disabled: true }}
+      ListHeaderComponent={
+        <Column style={styles.header}>
+          {banner}
+          <ReceiptTotalsCard receipts={receipts} currency={claimRules.ratePeriod.currency} />
+        </Column>
+      }
+      renderItem={({ item, index }) => (
+        <CardSegment index={index} itemCount={receipts.length}>
+          <ReceiptRow receipt={item} claimRules={claimRules} />
+        </CardSegment>
+      )}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  emptyContent: { flexGrow: 1 },
+  header: { paddingBottom: SPACING.gap },
+});

@@ -1,0 +1,34 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { Card } from '../../components/Card';
+import { ListRow } from '../../components/ListRow';
+import { useLocalization } from '../../hooks/useLocalization';
+import { useService } from '../../hooks/useService';
+import { openReceiptPdf } from '../../services/receipts/openReceiptPdf';
+import { ReceiptThumbnail } from '../receipts/ReceiptThumbnail';
+import { useReceiptFile } from '../receipts/useReceiptFile';
+import { ReceiptPhotoCard } from './ReceiptPhotoCard';
+import type { ReviewForm } from './useReviewForm';
+
+/** Shows the receipt's photo, a link to its PDF, or the reason why there is no file. */
+export function ReceiptFileCard({ form }: { form: ReviewForm }): ReactNode {
+  const { t } = useLocalization();
+  const openPdf = useService(openReceiptPdf);
+  const file = useReceiptFile(form.receipt.imagePath);
+
+  if (file.kind === 'photo' || file.kind === 'loading') {
+    return <ReceiptPhotoCard form={form} source={file.kind === 'photo' ? file.source : null} />;
+  }
+  return (
+    <Card style={styles.card}>
+      <ListRow
+        leading={<ReceiptThumbnail imagePath={form.receipt.imagePath} />}
+        title={t(`receipts.file.${file.kind}Title`)}
+        subtitle={t(`receipts.file.${file.kind}Message`)}
+        onPress={file.kind === 'pdf' ? () => openPdf(file.imagePath) : undefined}
+      />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({ card: { paddingVertical: 6 } });
