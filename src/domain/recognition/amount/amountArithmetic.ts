@@ -1,6 +1,6 @@
 import type { Cents } from '../../money/Cents';
-import type { AmountRole } from './classifyLabel';
-import type { PrintedAmount } from './listPrintedAmounts';
+import type { PrintedAmount } from './PrintedAmount';
+import { isTotalRole } from './classifyLabel';
 
 /** Three amounts that a receipt prints one after another. */
 export type AmountTriple = [PrintedAmount, PrintedAmount, PrintedAmount];
@@ -8,7 +8,6 @@ export type AmountTriple = [PrintedAmount, PrintedAmount, PrintedAmount];
 const MAX_TAX_RATE = 0.28;
 const CASH_ROUNDING_STEP_CENTS = 5;
 const SMALLEST_BANKNOTE_CENTS = 500;
-const FINAL_ROLES: (AmountRole | null)[] = ['amountDue', 'total', 'card'];
 
 export function listTriples(amounts: PrintedAmount[]): AmountTriple[] {
   return amounts.flatMap((first, index): AmountTriple[] => {
@@ -38,7 +37,7 @@ function isDiscount([total, discount, reducedTotal]: AmountTriple): boolean {
   return (
     total.role !== 'amountDue' &&
     (discount.role === null || discount.role === 'unrelated') &&
-    (reducedTotal.role === 'amountDue' || reducedTotal.role === 'total') &&
+    isTotalRole(reducedTotal.role) &&
     total.cents - discount.cents === reducedTotal.cents
   );
 }
@@ -47,7 +46,7 @@ function isDiscount([total, discount, reducedTotal]: AmountTriple): boolean {
 function isSurcharge([base, surcharge, total]: AmountTriple): boolean {
   return (
     (surcharge.role === 'tip' || surcharge.role === 'tax') &&
-    FINAL_ROLES.includes(total.role) &&
+    (isTotalRole(total.role) || total.role === 'card') &&
     base.cents + surcharge.cents === total.cents
   );
 }
@@ -66,17 +65,19 @@ export function listGrossAmounts(amounts: PrintedAmount[]): Cents[] {
   });
 }
 
-/** Returns each value that is the sum of two or more values directly before it. */
+/**
+ * Returns each value that is the sum of two or more consecutive values before it. One other value,
+ * such as a misread total, may stand between them.
+ */
 export function listItemSums(values: Cents[]): Cents[] {
-  const itemSums: Cents[] = [];
-  const prefixSums = new Set([0]);
-  let prefixSum = 0;
-  for (const [index, value] of values.entries()) {
-    if (prefixSums.has(prefixSum - value) && values[index - 1] !== value) {
-      itemSums.push(value);
-    }
-    prefixSum += value;
-    prefixSums.add(prefixSum);
+  const prefixSums = [0];
+  for (const value of values) {
+    prefixSums.push((prefixSums.at(-1) ?? 0) + value);
   }
-  return itemSums;
+  const prefixSumSet = new Set(prefixSums);
+  const isSumEndingAt = (value: Cents, endIndex: number): boolean =>
+    values[endIndex - 1] !== value && prefixSumSet.has((prefixSums[endIndex] ?? 0) - value);
+  return values.filter(
+    (value, index) => isSumEndingAt(value, index) || isSumEndingAt(value, index - 1),
+  );
 }

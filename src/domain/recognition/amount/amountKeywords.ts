@@ -14,7 +14,7 @@ export const AMOUNT_DUE = createKeywordPattern({
 });
 
 export const TOTAL = createKeywordPattern({
-  common: 'total, tot',
+  common: 'total, tot, tota',
   en: 'amount, amt, balance, ttl',
   fr: 'montant, somme, ttc, reste',
   de: 'summe, gesamt, betrag, brutto',
@@ -28,7 +28,7 @@ export const TOTAL = createKeywordPattern({
 
 export const SUBTOTAL = createKeywordPattern({
   common: 'sub total',
-  en: 'excl, excluding, before tax, pre tax, taxable',
+  en: 'excl, excluding, ex vat, before tax, pre tax, taxable',
   fr: 'sous total, ht, h.t, hors tax',
   de: 'zwischensumme, netto, ohne mwst, exkl',
   es: 'base imponible, sin iva',

@@ -28,6 +28,10 @@ const ROLE_PATTERNS: [AmountRole, RegExp][] = [
 
 const TOTAL_OF_ONE_TAX_RATE = new RegExp(`(?:${keywords.TOTAL.source}) ?[\\d.,]{1,5} ?%`);
 
+export function isTotalRole(role: AmountRole | null): boolean {
+  return role === 'amountDue' || role === 'total';
+}
+
 /** Distinguishes `TOTAL INCL. VAT` from `VAT INCLUDED IN TOTAL` by the order of the keywords. */
 function isInclusiveTotal(foldedText: string): boolean {
   const inclusionIndex = foldedText.search(keywords.INCLUDING);

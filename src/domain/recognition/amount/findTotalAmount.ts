@@ -2,6 +2,8 @@ import type { Cents } from '../../money/Cents';
 import { listRepeatedValues } from '../listRepeatedValues';
 import { selectBestCandidate } from '../selectBestCandidate';
 import type { ReceiptLine } from '../text/ReceiptLine';
+import { readAmountRows, type AmountRow } from './AmountRow';
+import { listPayments, listValues, type PrintedAmount } from './PrintedAmount';
 import {
   isAdjustment,
   isCashPayment,
@@ -10,12 +12,14 @@ import {
   listTriples,
   type AmountTriple,
 } from './amountArithmetic';
-import { CASH, CHANGE } from './amountKeywords';
-import type { AmountRole } from './classifyLabel';
-import { listPrintedAmounts, type PrintedAmount } from './listPrintedAmounts';
+import { isTotalRole, type AmountRole } from './classifyLabel';
+import { labelAmounts } from './labelAmounts';
 
 interface AmountAnalysis {
   amounts: PrintedAmount[];
+  totals: Cents[];
+  /** Whether a total keyword is printed but no amount could be paired with it. */
+  hasDetachedTotalLabel: boolean;
   /** Total, cash tendered and change. */
   cashPayments: AmountTriple[];
   /** A total, the discount, tax, tip or rounding applied to it, and the total that replaces it. */
@@ -24,24 +28,20 @@ interface AmountAnalysis {
 
 const EXCLUDED_ROLES: (AmountRole | null)[] = ['tax', 'change', 'tip', 'unrelated'];
 
-function listValues(amounts: PrintedAmount[], ...roles: (AmountRole | null)[]): Cents[] {
-  return amounts.filter(({ role }) => roles.includes(role)).map(({ cents }) => cents);
-}
-
 function findLargest(values: Cents[]): Cents {
   return values.reduce((largest, value) => Math.max(largest, value), 0);
 }
 
-function analyzeAmounts(lines: ReceiptLine[]): AmountAnalysis {
-  const amounts = listPrintedAmounts(lines).filter((amount) => amount.cents > 0);
+function analyzeAmounts(rows: AmountRow[]): AmountAnalysis {
+  const amounts = labelAmounts(rows);
+  const totals = new Set([...listValues(amounts, 'amountDue'), ...listValues(amounts, 'total')]);
   const triples = listTriples(amounts);
-  const totals = new Set(listValues(amounts, 'amountDue', 'total'));
-  const isCashMentioned = lines.some(
-    ({ foldedText }) => CASH.test(foldedText) || CHANGE.test(foldedText),
-  );
+  const isCashMentioned = rows.some(({ role }) => role === 'cash' || role === 'change');
   const cashPayments = isCashMentioned ? triples.filter(isCashPayment) : [];
   return {
     amounts,
+    totals: [...totals],
+    hasDetachedTotalLabel: totals.size === 0 && rows.some(({ role }) => isTotalRole(role)),
     cashPayments: cashPayments.filter(([, cash]) => !totals.has(cash.cents)),
     adjustments: triples.filter(isAdjustment),
   };
@@ -56,33 +56,28 @@ function listCandidates({ amounts, cashPayments, adjustments }: AmountAnalysis):
     .filter((cents) => !tenderedCash.has(cents) && !replacedTotals.has(cents));
 }
 
-/** Returns the values that each kind of evidence supports, from the strongest kind to the weakest. */
+/** Returns the values that each kind of evidence supports, with the strongest kind first. */
 function collectEvidence(
-  { amounts, cashPayments, adjustments }: AmountAnalysis,
+  { amounts, totals, hasDetachedTotalLabel, cashPayments, adjustments }: AmountAnalysis,
   largestCandidate: Cents,
 ): Record<string, Cents[]> {
   const values = amounts.map(({ cents }) => cents);
-  const totals = listValues(amounts, 'amountDue', 'total');
-  const [change = 0] = listValues(amounts, 'change');
   return {
     labelledAsDue: listValues(amounts, 'amountDue'),
     followedByCashAndChange: cashPayments.map(([total]) => total.cents),
+    paid: listPayments(amounts),
     labelledAsTotal: totals,
-    labelledAndLargest: totals.filter((total) => total === largestCandidate),
-    paid: [
-      ...listValues(amounts, 'card'),
-      ...listValues(amounts, 'cash').map((cash) => cash - change),
-    ],
     netPlusTax: listGrossAmounts(amounts),
     adjusted: adjustments.map(([, , adjustedTotal]) => adjustedTotal.cents),
     sumOfItems: listItemSums(values),
     repeated: listRepeatedValues(values),
+    largest: hasDetachedTotalLabel || totals.includes(largestCandidate) ? [largestCandidate] : [],
   };
 }
 
 /** Each kind of evidence nominates its largest value; the nominee with the most support wins. */
 export function findTotalAmount(lines: ReceiptLine[]): Cents | null {
-  const analysis = analyzeAmounts(lines);
+  const analysis = analyzeAmounts(readAmountRows(lines));
   const candidates = new Set(listCandidates(analysis));
   const evidence = Object.values(collectEvidence(analysis, findLargest([...candidates])));
   const nominees = evidence

@@ -1,21 +1,28 @@
 import type { BuiltInCategoryId } from '../../catalog/Category';
-import { createKeywordPattern } from '../text/createKeywordPattern';
+import { createKeywordPattern, type KeywordTable } from '../text/createKeywordPattern';
 
 export type CategoryPatterns = [BuiltInCategoryId, RegExp][];
 
-const BOOKSHOP = createKeywordPattern({
+/** Item names hold many words, so that short keywords would match by chance: `conserver`. */
+const MIN_SUBSTRING_LENGTH = 8;
+
+function createCategoryPattern(table: KeywordTable): RegExp {
+  return createKeywordPattern(table, MIN_SUBSTRING_LENGTH);
+}
+
+const BOOKSHOP = createCategoryPattern({
   en: 'book shop, book store, bookseller, books',
   fr: 'librairie, bouquiniste',
   de: 'buchhandlung, buchladen, bücher, antiquariat',
   es: 'librería',
   pt: 'livraria',
-  ro: 'librări, anticariat',
+  ro: 'librărie, librăria, anticariat',
   ru: 'книжный, книги',
   uk: 'книгарня',
   bg: 'книжарница',
 });
 
-const EQUIPMENT_SHOP = createKeywordPattern({
+const EQUIPMENT_SHOP = createCategoryPattern({
   en: 'stationer, office supplies, hardware, electronics, computer',
   fr: 'papeterie, bureautique, informatique, bricolage, quincaillerie',
   de: 'schreibwaren, bürobedarf, baumarkt, elektronik',
@@ -24,10 +31,10 @@ const EQUIPMENT_SHOP = createKeywordPattern({
   ro: 'papetărie, birotică, bricolaj',
   ru: 'канцтовары, канцеляр, электроника',
   uk: 'канцтовари, електроніка',
-  bg: 'канцелар, офис консумативи, железария',
+  bg: 'канцеларски, офис консумативи, железария',
 });
 
-const TRAVEL_BUSINESS = createKeywordPattern({
+const TRAVEL_BUSINESS = createCategoryPattern({
   common: 'hotel, hostel, motel, taxi, parking',
   en: 'airlines, airways, railway, car park, car rental, service station, petrol',
   fr: 'autoroute, station service',
@@ -40,9 +47,9 @@ const TRAVEL_BUSINESS = createKeywordPattern({
   bg: 'бензиностанция, хотел, паркинг',
 });
 
-const EATERY = createKeywordPattern({
+const EATERY = createCategoryPattern({
   common:
-    'restaurant, ristorante, café, caffè, cafeteria, bistro, pizz, pizza, pizzeria, burger, sushi, grill',
+    'restaurant, ristorante, café, caffè, cafeteria, bistro, bistrot, pizza, pizzeria, burger, burgers, sushi, grill',
   en: 'coffee, bakery, diner, pub, deli, kitchen, steakhouse',
   fr: 'brasserie, boulangerie, pâtisserie, crêperie, traiteur',
   de: 'bäckerei, backstube, konditorei, gasthaus, gasthof, gaststätte, brauhaus, imbiss',
@@ -54,7 +61,7 @@ const EATERY = createKeywordPattern({
   bg: 'механа, пицария, закусвалня, сладкарница',
 });
 
-const READING_COURSE = createKeywordPattern({
+const READING_COURSE = createCategoryPattern({
   en: 'reading course, reading class, reading lesson, course fee, tuition',
   fr: 'cours de lecture, atelier de lecture, stage de lecture, frais de formation',
   de: 'lesekurs, lektürekurs, kursgebühr, seminargebühr',
@@ -66,19 +73,19 @@ const READING_COURSE = createKeywordPattern({
   bg: 'курс по четене, бързо четене',
 });
 
-const BOOK = createKeywordPattern({
+const BOOK = createCategoryPattern({
   common: 'isbn',
   en: 'paperback, hardback, hardcover, textbook',
   fr: 'livre de poche',
-  de: 'buch, taschenbuch, fachbuch',
-  es: 'libro',
+  de: 'taschenbuch, fachbuch',
+  es: 'libro, libros',
   pt: 'livros',
   ro: 'cărți',
   ru: 'книга, учебник',
   uk: 'книжка, підручник',
 });
 
-const EQUIPMENT = createKeywordPattern({
+const EQUIPMENT = createCategoryPattern({
   common: 'usb, hdmi, toner, laptop',
   en: 'printer, keyboard, ink cartridge, stapler',
   fr: 'imprimante, clavier, ordinateur, ramette, fournitures de bureau',
@@ -91,20 +98,20 @@ const EQUIPMENT = createKeywordPattern({
   bg: 'лаптоп, тонер',
 });
 
-const TRAVEL_PURCHASE = createKeywordPattern({
+const TRAVEL_PURCHASE = createCategoryPattern({
   common: 'diesel',
-  en: 'unleaded, fuel, pump, gallons, fare, toll, boarding pass',
-  fr: 'gazole, sans plomb, sp95, sp98, carburant, péage, nuitée, taxe de séjour, aller retour',
+  en: 'unleaded, fuel, pump, gallons, fare, toll, train ticket, off peak, boarding pass',
+  fr: 'gazole, sans plomb, sp95, sp98, carburant, péage, nuitée, taxe de séjour, aller retour, aller simple, tgv',
   de: 'benzin, super e10, säule, fahrkarte, fahrschein, fahrpreis, übernachtung',
   es: 'gasolina, gasóleo, peaje, alojamiento, ida y vuelta',
   pt: 'etanol, portagem, pedágio, alojamento',
   ro: 'motorină, cazare, rovinietă',
-  ru: 'бензин, дизел, топлив, аи-92, аи-95, проезд',
+  ru: 'бензин, дизель, дизельное, топливо, аи-92, аи-95, проезд',
   uk: 'паливо, пальне, проїзд',
   bg: 'гориво, нощувка, винетка',
 });
 
-const TABLE_SERVICE = createKeywordPattern({
+const TABLE_SERVICE = createCategoryPattern({
   en: 'dine in, eat in, take away, take out, gratuity, server, waiter, guests',
   fr: 'couverts, sur place, à emporter, serveur, plat du jour',
   de: 'tisch nr, bewirtung, außer haus, im haus, kellner',

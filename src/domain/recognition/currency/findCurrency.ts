@@ -1,23 +1,24 @@
 import type { IsoDate } from '../../calendar/IsoDate';
 import type { CurrencyCode } from '../../money/Cents';
-import { AMOUNT_DUE, TOTAL } from '../amount/amountKeywords';
-import { readAmounts } from '../amount/readAmounts';
+import { classifyLabel, isTotalRole } from '../amount/classifyLabel';
 import type { ReceiptLine } from '../text/ReceiptLine';
 import { getBulgarianCurrency } from './getBulgarianCurrency';
 import { readCurrencies } from './readCurrencies';
 
 const LEVA_PER_EURO = /1[.,] ?95583/;
-const SINGLE_WORD = /^[^A-ZА-Я]*[A-ZА-Я]*[^A-ZА-Я]*$/;
+const SINGLE_WORD = /^[^A-ZА-Я\d]*[A-ZА-Я]+[^A-ZА-Я\d]*(?:\d[\d.,]*[.,]\d\d)?$/;
+const SYMBOL = /[€₴₽]|£ ?[\d,]+\.\d\d|[A-Z]\$/;
+const WORD_AFTER_AMOUNT = /(?<=\d[.,]\d\d[ (]{0,2})[A-ZА-Я]+/;
 
-function isTotalLine(foldedText: string): boolean {
-  return TOTAL.test(foldedText) || AMOUNT_DUE.test(foldedText);
+/** Excludes a currency's name in other text, as in `SERVER: RON` or `BBQ RUB 4.99`. */
+function readUnambiguousCurrencies(foldedText: string): CurrencyCode[] {
+  const isMonetary =
+    SYMBOL.test(foldedText) || SINGLE_WORD.test(foldedText) || classifyLabel(foldedText) !== null;
+  return readCurrencies(isMonetary ? foldedText : (WORD_AFTER_AMOUNT.exec(foldedText)?.[0] ?? ''));
 }
 
-/** Excludes a currency's name in other text, as in `SERVER: RON` or `EURO DISNEY`. */
-function isMonetaryLine(foldedText: string): boolean {
-  return (
-    SINGLE_WORD.test(foldedText) || isTotalLine(foldedText) || readAmounts(foldedText).length > 0
-  );
+function isTotalLine(foldedText: string): boolean {
+  return isTotalRole(classifyLabel(foldedText));
 }
 
 /** Returns the only currency on a receipt of `date` or, of several, that of its first total. */
@@ -25,7 +26,7 @@ export function findCurrency(lines: ReceiptLine[], date: IsoDate): CurrencyCode 
   const currencyLines = lines
     .map((line) => line.foldedText)
     .filter((foldedText) => readCurrencies(foldedText).length > 0);
-  const currencies = new Set(currencyLines.filter(isMonetaryLine).flatMap(readCurrencies));
+  const currencies = new Set(currencyLines.flatMap(readUnambiguousCurrencies));
   const hasBulgarianRate = currencyLines.some((foldedText) => LEVA_PER_EURO.test(foldedText));
   if (hasBulgarianRate || (currencies.has('BGN') && currencies.has('EUR'))) {
     return getBulgarianCurrency(date);

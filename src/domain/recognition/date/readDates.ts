@@ -5,6 +5,7 @@ import { findMonthNumber } from './monthNames';
 export interface PrintedDate {
   /** The valid dates that the text can mean, from the likeliest to the least likely. */
   interpretations: IsoDate[];
+  /** The text between the previous date on the line and this one. */
   precedingText: string;
 }
 
@@ -21,8 +22,9 @@ interface DateFormat {
 const CENTURY_START_YEAR = 2000;
 const THREE_DIGITS = /\d\D*\d\D*\d/;
 const MISREAD_ZERO = /(?<![A-Z])O(?=[\d./-])/g;
+const UP_TO_LAST_DATE = /^.*\d[./-]\d+[./-]\d+/;
 const SEPARATOR = ' ?[./,-] ?';
-const NAME_SEPARATOR = `(?: DEL? |[ ./,'’"”-]{0,3})`;
+const NAME_SEPARATOR = `(?: DEL? |[ ./,'’"”»-]{0,3})`;
 const NUMBER = String.raw`(\d\d?)`;
 const ORDINAL = String.raw`(\d\d?)(?:ST|ND|RD|TH|ER)?`;
 const MONTH_NAME = '(?<![A-ZА-Я])([A-ZА-Я]{3,10})';
@@ -63,7 +65,7 @@ export function readDates(foldedText: string, isMonthFirst: boolean): PrintedDat
       isMonthFirst && fieldOrders.includes('mdy') ? ['mdy', ...fieldOrders] : fieldOrders;
     return [...text.matchAll(pattern)].map((match) => ({
       interpretations: orders.flatMap((fieldOrder) => toDate(match.slice(1), fieldOrder) ?? []),
-      precedingText: text.slice(0, match.index),
+      precedingText: text.slice(0, match.index).replace(UP_TO_LAST_DATE, ''),
     }));
   });
 }

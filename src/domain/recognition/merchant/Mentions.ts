@@ -2,10 +2,11 @@ import { listRepeatedValues } from '../listRepeatedValues';
 import type { ReceiptLine } from '../text/ReceiptLine';
 import { removeSeparators } from '../text/foldText';
 import type { LineKind } from './classifyLine';
+import { SOFTWARE_CREDIT } from './merchantKeywords';
 
 /** Where a receipt can mention its merchant a second time. All of it is folded text. */
 export interface Mentions {
-  /** The words of every line that is not an address. */
+  /** The words of every line that is neither an address nor a software credit. */
   words: string[];
   repeatedWords: Set<string>;
   /** The names in the first web and e-mail addresses: `ACME` for `www.acme.com`. */
@@ -23,7 +24,7 @@ const MIN_PARTIAL_MATCH_LENGTH = 5;
 
 export function collectMentions(lines: ReceiptLine[], kinds: LineKind[]): Mentions {
   const words = lines
-    .filter((_, index) => kinds[index] !== 'address')
+    .filter((line, index) => kinds[index] !== 'address' && !SOFTWARE_CREDIT.test(line.foldedText))
     .flatMap((line) => line.foldedText.match(WORD) ?? []);
   const domainNames = lines
     .flatMap((line) => line.foldedText.match(DOMAIN_NAME) ?? [])

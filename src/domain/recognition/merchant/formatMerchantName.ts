@@ -4,7 +4,8 @@ const LOWER_CASE_WORDS = new Set(
 );
 const FIXED_SPELLINGS = `GmbH mbH GbR oHG AG KG UG SAS SASU SARL EURL SLU Ltd Sdn Bhd Pty Mr Mrs
   Dr St ООД ЕООД АД ЕАД АЗС USA UK II III`.split(/\s+/);
-const WORD = /\p{L}+/gu;
+/** Excludes the suffix of an ordinal such as `5th`. */
+const WORD = /(?<!\p{L})(?!(?<=\d)(?:st|nd|rd|th)\b)\p{L}+/gu;
 const CAPITALIZED_LETTER = /^.|(?<=^mc)./g;
 const VOWEL = /[aeiouyаеиоуыэюяієъ]/;
 

@@ -38,6 +38,15 @@ export const RECIPIENT = createKeywordPattern({
   bg: 'получател, купувач',
 });
 
+/** Introduces the maker of the till or of its software. */
+export const SOFTWARE_CREDIT = createKeywordPattern({
+  common: 'software, powered by',
+  fr: 'logiciel, propulsé par',
+  de: 'kassensystem',
+  es: 'desarrollado por',
+  pt: 'emitido por, processado por',
+});
+
 /** Contact details and registration numbers. */
 export const CONTACT = createKeywordPattern({
   common: 'tel, fax, telef, teleph, e mail, iban',

@@ -26,10 +26,18 @@ const LATIN_APPROXIMATIONS: Record<string, string> = {
   Ю: '(?:Ю|I?O)',
   Я: '[ЯR9]',
 };
-const LATIN_MISREADINGS: Record<string, string> = { I: '[IL1]', L: '[LI1]', O: '[O0]', S: '[S5]' };
+/** What worn thermal print turns Latin letters into. */
+const LATIN_MISREADINGS: Record<string, string> = {
+  I: '[IL1]',
+  L: '[LI1]',
+  O: '[O0]',
+  S: '[S5]',
+  T: '[TI]',
+};
 /** Approximations of a shorter Cyrillic keyword would match ordinary Latin words. */
 const MIN_APPROXIMATED_LENGTH = 3;
-const MIN_SUBSTRING_LENGTH = 5;
+const MIN_MISREAD_LENGTH = 5;
+const DEFAULT_MIN_SUBSTRING_LENGTH = 5;
 const LETTER = '[A-ZА-Я]';
 const WORD_SEPARATOR = "[ .'’/-]{0,2}";
 
@@ -38,7 +46,7 @@ function toPatternSource(keyword: string): string {
   if (keyword.length < MIN_APPROXIMATED_LENGTH) {
     return source;
   }
-  const misreadings = keyword.length < MIN_SUBSTRING_LENGTH ? {} : LATIN_MISREADINGS;
+  const misreadings = keyword.length < MIN_MISREAD_LENGTH ? {} : LATIN_MISREADINGS;
   return source.replace(
     /./g,
     (letter) => LATIN_APPROXIMATIONS[letter] ?? misreadings[letter] ?? letter,
@@ -51,16 +59,19 @@ function joinAlternatives(keywords: string[]): string {
 
 /**
  * Returns a pattern that finds any keyword of `table` in folded text. A keyword of at least
- * MIN_SUBSTRING_LENGTH characters also matches inside a word, which covers inflections, compounds
+ * `minSubstringLength` characters also matches inside a word, which covers inflections, compounds
  * and lost spaces; a shorter one matches only as a whole word.
  */
-export function createKeywordPattern(table: KeywordTable): RegExp {
+export function createKeywordPattern(
+  table: KeywordTable,
+  minSubstringLength = DEFAULT_MIN_SUBSTRING_LENGTH,
+): RegExp {
   const keywords = Object.values(table)
     .flatMap((keywordList) => keywordList.split(','))
     .map((keyword) => foldText(keyword.trim()))
     .sort((first, second) => second.length - first.length);
-  const substrings = keywords.filter((keyword) => keyword.length >= MIN_SUBSTRING_LENGTH);
-  const words = keywords.filter((keyword) => keyword.length < MIN_SUBSTRING_LENGTH);
+  const substrings = keywords.filter((keyword) => keyword.length >= minSubstringLength);
+  const words = keywords.filter((keyword) => keyword.length < minSubstringLength);
   return new RegExp(
     `${joinAlternatives(substrings)}|(?<!${LETTER})(?:${joinAlternatives(words)})(?!${LETTER})`,
   );

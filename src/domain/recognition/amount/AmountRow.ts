@@ -1,0 +1,37 @@
+import type { Cents } from '../../money/Cents';
+import type { ReceiptLine } from '../text/ReceiptLine';
+import { classifyLabel, isTotalRole, type AmountRole } from './classifyLabel';
+import { readAmounts, readWholeAmounts } from './readAmounts';
+
+/** A line of a receipt, reduced to its label and its amounts. */
+export interface AmountRow {
+  role: AmountRole | null;
+  amounts: Cents[];
+  hasWord: boolean;
+}
+
+const WORD = /[A-ZА-Я]{4}/;
+
+function readAmountRow({ foldedText }: ReceiptLine): AmountRow {
+  const role = classifyLabel(foldedText);
+  return {
+    role,
+    amounts: readAmounts(foldedText),
+    hasWord: role !== null || WORD.test(foldedText),
+  };
+}
+
+export function readAmountRows(lines: ReceiptLine[]): AmountRow[] {
+  const rows = lines.map(readAmountRow);
+  const decimalAmounts = new Set(rows.flatMap((row) => row.amounts));
+  return rows.map((row, index) => {
+    if (row.amounts.length > 0 || !isTotalRole(row.role)) {
+      return row;
+    }
+    // `250 €` on a receipt that also prints `2.50` has lost its decimal separator.
+    const amounts = readWholeAmounts(lines[index]?.foldedText ?? '').filter(
+      (cents) => !decimalAmounts.has(cents / 100),
+    );
+    return { ...row, amounts };
+  });
+}
