@@ -1,3 +1,11 @@
+import { CategoryEditorScreen } from '../pages/catalog/editor/CategoryEditorScreen';
+import { DayTypeEditorScreen } from '../pages/catalog/editor/DayTypeEditorScreen';
+import { PlaceEditorScreen } from '../pages/catalog/editor/PlaceEditorScreen';
+import { ShortcutEditorScreen } from '../pages/catalog/editor/ShortcutEditorScreen';
+import { CategoriesScreen } from '../pages/catalog/list/CategoriesScreen';
+import { DayTypesScreen } from '../pages/catalog/list/DayTypesScreen';
+import { PlacesScreen } from '../pages/catalog/list/PlacesScreen';
+import { ShortcutsScreen } from '../pages/catalog/list/ShortcutsScreen';
 import { ClaimCurrencyScreen } from '../pages/rates/ClaimCurrencyScreen';
 import { RatePeriodsScreen } from '../pages/rates/RatePeriodsScreen';
 import { ReimbursementScreen } from '../pages/rates/ReimbursementScreen';
@@ -12,6 +20,14 @@ import { RootStack } from './RootStack';
 
 export const SETTINGS_ROUTES = (
   <>
+    <RootStack.Screen name="Categories" component={CategoriesScreen} />
+    <RootStack.Screen name="CategoryEditor" component={CategoryEditorScreen} />
+    <RootStack.Screen name="DayTypes" component={DayTypesScreen} />
+    <RootStack.Screen name="DayTypeEditor" component={DayTypeEditorScreen} />
+    <RootStack.Screen name="Shortcuts" component={ShortcutsScreen} />
+    <RootStack.Screen name="ShortcutEditor" component={ShortcutEditorScreen} />
+    <RootStack.Screen name="Places" component={PlacesScreen} />
+    <RootStack.Screen name="PlaceEditor" component={PlaceEditorScreen} />
     <RootStack.Screen name="Reimbursement" component={ReimbursementScreen} />
     <RootStack.Screen name="RatePeriods" component={RatePeriodsScreen} />
     <RootStack.Screen name="Mileage" component={MileageScreen} />

@@ -8,6 +8,7 @@ import {
 } from 'formik';
 import Trash from 'iconsax-react-nativejs/dist/cjs/Trash';
 import type { ReactNode } from 'react';
+import { Keyboard } from 'react-native';
 import { useDiscardConfirmation } from '../../hooks/useDiscardConfirmation';
 import { useLocalization } from '../../hooks/useLocalization';
 import { useToast } from '../../hooks/useToast';
@@ -52,7 +53,8 @@ export function FormScreen<Values extends FormikValues>({
   async function handleSave(): Promise<void> {
     const errors = await form.validateForm();
     if (Object.keys(errors).length > 0) {
-      // The invalid field can be scrolled out of view.
+      // The invalid field can be scrolled out of view or covered by the keyboard.
+      Keyboard.dismiss();
       showToast({ kind: 'error', message: t('settings.form.invalid') });
     }
     const isSaved = await form.submitForm();

@@ -1,0 +1,27 @@
+import type { ReactNode } from 'react';
+import { IconTile } from '../../../components/IconTile';
+import { useCatalog } from '../../../hooks/useCatalog';
+import { useLocalization } from '../../../hooks/useLocalization';
+import type { ScreenProps } from '../../../navigation/RootParamList';
+import { CATALOG_ICONS } from '../catalogIcons';
+import { CatalogListScreen } from './CatalogListScreen';
+
+export function PlacesScreen({ navigation }: ScreenProps<'Places'>): ReactNode {
+  const { t, formatDistance } = useLocalization();
+  const items = useCatalog().places.map(({ id, name, archived, defaultKm, quick }) => ({
+    id,
+    name,
+    archived,
+    summary: [defaultKm !== null && formatDistance(defaultKm), quick && t('catalog.place.quick')]
+      .filter(Boolean)
+      .join(' · '),
+    leading: <IconTile icon={CATALOG_ICONS.place} tone={quick ? 'primary' : 'neutral'} />,
+  }));
+  return (
+    <CatalogListScreen
+      type="place"
+      items={items}
+      onOpenEditor={(id) => navigation.navigate('PlaceEditor', { id })}
+    />
+  );
+}

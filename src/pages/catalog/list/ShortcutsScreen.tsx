@@ -1,0 +1,26 @@
+import type { ReactNode } from 'react';
+import { IconTile } from '../../../components/IconTile';
+import { useCatalog } from '../../../hooks/useCatalog';
+import { useLocalization } from '../../../hooks/useLocalization';
+import { describeTemplate } from '../../../i18n/describeTemplate';
+import type { ScreenProps } from '../../../navigation/RootParamList';
+import { CATALOG_ICONS } from '../catalogIcons';
+import { CatalogListScreen } from './CatalogListScreen';
+
+export function ShortcutsScreen({ navigation }: ScreenProps<'Shortcuts'>): ReactNode {
+  const localization = useLocalization();
+  const catalog = useCatalog();
+  const items = catalog.shortcuts.map(({ id, label }) => ({
+    id,
+    name: label,
+    summary: describeTemplate({ kind: 'shortcut', id }, catalog, localization),
+    leading: <IconTile icon={CATALOG_ICONS.shortcut} />,
+  }));
+  return (
+    <CatalogListScreen
+      type="shortcut"
+      items={items}
+      onOpenEditor={(id) => navigation.navigate('ShortcutEditor', { id })}
+    />
+  );
+}
