@@ -1,14 +1,24 @@
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { act, configure, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { App } from '../../App';
 import { updatePreferences } from '../../src/services/preferences/preferences';
 import { createTestContext, type TestContext } from './createTestContext';
 import { seedRecords, type SeedRecords } from './seedRecords';
 
+// The first render of a test file also loads React Native's lazy modules.
+configure({ asyncUtilTimeout: 20_000 });
+
+/** Runs `action` and waits for the renders, queries and writes that follow from it. */
+export async function runAndSettle(action: () => unknown) {
+  act(() => void action());
+  // The fake adapters use no timers, so their work ends before the next turn of the event loop.
+  await waitFor(() => new Promise(setImmediate));
+}
+
 /** Renders the whole app on the adapters of `context`, whatever its database holds. */
 export async function launchApp(context: TestContext) {
   render(<App adapters={context.adapters} />);
   await screen.findAllByRole('heading');
-  await act(async () => undefined);
+  await runAndSettle(() => undefined);
 }
 
 /**
@@ -26,9 +36,7 @@ export async function renderApp(records: SeedRecords = {}, existingContext?: Tes
 /** Presses the control with `role` and `name`, and waits for the work that the press starts. */
 export async function pressControl(role: string, name: string | RegExp) {
   const control = await screen.findByRole(role, { name });
-  await act(async () => {
-    fireEvent.press(control);
-  });
+  await runAndSettle(() => fireEvent.press(control));
 }
 
 export function pressButton(name: string | RegExp) {
@@ -41,7 +49,5 @@ export function openTab(name: string) {
 
 export async function enterText(label: string | RegExp, text: string) {
   const field = await screen.findByLabelText(label);
-  await act(async () => {
-    fireEvent.changeText(field, text);
-  });
+  await runAndSettle(() => fireEvent.changeText(field, text));
 }

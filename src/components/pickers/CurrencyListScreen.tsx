@@ -40,6 +40,7 @@ export function CurrencyListScreen({
           {header}
           <TextField
             label={t('common.currency.search')}
+            placeholder={t('common.currency.searchHint')}
             value={query}
             onChangeText={setQuery}
             autoCorrect={false}

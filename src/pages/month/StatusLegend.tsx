@@ -16,9 +16,9 @@ export const StatusLegend = memo(function StatusLegend(): ReactNode {
     { label: t('common.leaveKind.recovery'), ...DAY_APPEARANCE.recovery },
   ];
   return (
-    <Row aria-hidden gap={2} justify="center" isWrapping style={styles.legend}>
+    <Row aria-hidden gap={2} justify="center" isWrapping>
       {entries.map(({ label, tone, icon: EntryIcon }) => (
-        <Row key={tone} gap={5}>
+        <Row key={tone} gap={5} style={styles.entry}>
           <EntryIcon size={14} variant="Bold" color={colors.tones[tone].foreground} />
           <AppText variant="caption" tone="neutral">
             {label}
@@ -29,4 +29,4 @@ export const StatusLegend = memo(function StatusLegend(): ReactNode {
   );
 });
 
-const styles = StyleSheet.create({ legend: { columnGap: 14 } });
+const styles = StyleSheet.create({ entry: { paddingHorizontal: 6 } });
