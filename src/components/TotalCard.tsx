@@ -2,7 +2,7 @@ import { useId, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Defs, Ellipse, RadialGradient, Stop } from 'react-native-svg';
 import { createStylesHook } from '../theme/createStylesHook';
-import { RADIUS } from '../theme/metrics';
+import { RADIUS, SPACING } from '../theme/metrics';
 import { COMPACT_MAX_FONT_SCALE } from '../theme/typography';
 import { useTheme } from '../theme/useTheme';
 import { AppText } from './AppText';
@@ -47,6 +47,7 @@ function CornerGradient(): ReactNode {
 export function TotalCard({ title, totals, lines }: TotalCardProps): ReactNode {
   const { inverseText } = useTheme().colors;
   const styles = useStyles();
+  const hasLongTotal = totals.some((total) => total.length > MAX_DISPLAY_TOTAL_LENGTH);
   return (
     <View style={styles.card}>
       <CornerGradient />
@@ -58,7 +59,7 @@ export function TotalCard({ title, totals, lines }: TotalCardProps): ReactNode {
           {totals.map((total) => (
             <AppText
               key={total}
-              variant={total.length > MAX_DISPLAY_TOTAL_LENGTH ? 'title' : 'display'}
+              variant={hasLongTotal ? 'title' : 'display'}
               color={inverseText}
               numberOfLines={1}
               adjustsFontSizeToFit
@@ -69,9 +70,14 @@ export function TotalCard({ title, totals, lines }: TotalCardProps): ReactNode {
           ))}
         </Column>
         {lines.map(({ label, detail, value }) => (
-          <Row key={label} accessible style={styles.line}>
-            <Row align="baseline" isFlexible isWrapping style={styles.lineLabel}>
-              <AppText variant="bodyStrong" color={inverseText}>
+          <Row
+            key={label}
+            accessible
+            aria-label={[label, detail, value].filter(Boolean).join(', ')}
+            style={styles.line}
+          >
+            <Row gap={0} align="baseline" isFlexible isWrapping>
+              <AppText variant="bodyStrong" color={inverseText} style={styles.lineLabel}>
                 {label}
               </AppText>
               {detail !== undefined && (
@@ -95,6 +101,6 @@ const useStyles = createStylesHook((colors) => ({
   content: { paddingHorizontal: 18, paddingTop: 16, paddingBottom: 8 },
   total: { paddingBottom: 8 },
   line: { paddingVertical: 7, borderTopWidth: 1, borderTopColor: colors.inverseHighlight },
-  lineLabel: { rowGap: 0 },
+  lineLabel: { marginRight: SPACING.gap },
   detail: { opacity: DETAIL_OPACITY },
 }));

@@ -2,26 +2,33 @@ import Calendar from 'iconsax-react-nativejs/dist/cjs/Calendar';
 import DocumentText from 'iconsax-react-nativejs/dist/cjs/DocumentText';
 import type { ReactNode } from 'react';
 import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
 import { EmptyState } from '../../components/EmptyState';
 import { Column } from '../../components/Stack';
+import { TotalCard } from '../../components/TotalCard';
 import type { IsoMonth } from '../../domain/calendar/IsoMonth';
 import type { MonthlyReport } from '../../domain/report/MonthlyReport';
 import { useAppDispatch } from '../../hooks/useAppStore';
 import { useLocalization } from '../../hooks/useLocalization';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { setSelectedMonth } from '../../redux/slices/calendarSlice';
-import { ReportTotalCard } from './summary/ReportTotalCard';
 
 export function EmptyReport({ report }: { report: MonthlyReport }): ReactNode {
-  const { t } = useLocalization();
+  const { t, formatAmount } = useLocalization();
   return (
-    <Column gap={0}>
-      <ReportTotalCard report={report} />
-      <EmptyState
-        icon={DocumentText}
-        title={t('preview.empty.title')}
-        message={t('preview.empty.message')}
+    <Column>
+      <TotalCard
+        title={t('preview.total.title')}
+        totals={[formatAmount(report.grandTotal, report.currency)]}
+        lines={[]}
       />
+      <Card>
+        <EmptyState
+          icon={DocumentText}
+          title={t('preview.empty.title')}
+          message={t('preview.empty.message')}
+        />
+      </Card>
     </Column>
   );
 }

@@ -8,6 +8,7 @@ import type { BarEntry, ChartEntry } from './charts/ChartEntry';
 /** The text colours of these statuses are too dark to fill a slice. */
 const CHECKED_COLOR = '#1FA971';
 const DRAFT_COLOR = '#E9B020';
+const EMPTY_ALPHA_HEX = '99';
 
 export function listHoursEntries(
   report: MonthlyReport,
@@ -30,7 +31,7 @@ export function listStatusEntries(
   const slices = [
     { status: 'checked', color: CHECKED_COLOR },
     { status: 'draft', color: DRAFT_COLOR },
-    { status: 'empty', color: colors.outline },
+    { status: 'empty', color: colors.outline + EMPTY_ALPHA_HEX },
   ] as const;
   return slices.map(({ status, color }) => ({
     key: status,

@@ -15,7 +15,7 @@ function createMonthEntry(
   bar: Pick<ChartEntry, 'color' | 'value' | 'valueText'>,
 ): BarEntry {
   const name = capitalizeFirstLetter(formatMonth(month, 'long'));
-  const topLabel = formatPlainNumber(Math.round(bar.value));
+  const topLabel = bar.value > 0 ? formatPlainNumber(Math.round(bar.value)) : '';
   return { ...bar, key: month, name, axisLabel: name.charAt(0), topLabel };
 }
 

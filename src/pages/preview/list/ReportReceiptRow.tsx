@@ -18,26 +18,24 @@ export function ReportReceiptRow({ receipt, currency }: ReportReceiptRowProps): 
   const claimedText = formatAmount(receipt.claimedAmount ?? 0, currency);
   const invoiceText = formatAmount(receipt.invoiceAmount ?? 0, receipt.invoiceCurrency);
   const valueCaption =
-    invoiceText === claimedText
-      ? undefined
-      : t('preview.receipt.invoiceAmount', { amount: invoiceText });
+    invoiceText === claimedText ? undefined : t('receipts.list.ofInvoice', { amount: invoiceText });
   // An unconfirmed receipt shows no amount, so that the listed amounts add up to the total.
   const statusProps =
     status === 'confirmed'
       ? { value: claimedText, valueCaption }
       : {
-          valueCaption: t('preview.receipt.notCounted'),
-          badgeLabel: t(`preview.receipt.${status}`),
+          valueCaption: t('preview.notCounted'),
+          badgeLabel: t(`receipts.status.${status}`),
         };
   return (
     <ReportRow
       {...statusProps}
       tile={{ number, label: String(number), tone: status === 'confirmed' ? 'neutral' : 'warning' }}
-      title={receipt.merchant || t('preview.receipt.unnamed')}
+      title={receipt.merchant || t('receipts.list.noMerchant')}
       details={[
         date && formatDate(date, 'short'),
         receipt.categoryName,
-        receipt.imagePath === null && t('preview.receipt.withoutFile'),
+        receipt.imagePath === null && t('receipts.status.noReceipt'),
       ]}
       onPress={() => navigation.navigate('ReceiptReview', { receiptId: receipt.id })}
     />

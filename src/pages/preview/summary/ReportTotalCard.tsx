@@ -13,7 +13,7 @@ export function ReportTotalCard({ report }: { report: MonthlyReport }): ReactNod
       lines={[
         {
           label: t('preview.total.allowance'),
-          detail: t('preview.total.allowanceFormula', {
+          detail: t('export.pdf.allowanceFormula', {
             count: allowance.dayCount,
             amount: formatAmount(allowance.dailyAmount, currency),
           }),
@@ -26,7 +26,7 @@ export function ReportTotalCard({ report }: { report: MonthlyReport }): ReactNod
         },
         {
           label: t('preview.sections.receipts'),
-          detail: t('preview.total.confirmedCount', { count: expenses.receiptCount }),
+          detail: t('receipts.list.confirmedCount', { count: expenses.receiptCount }),
           value: formatAmount(expenses.amount, currency),
         },
       ]}

@@ -45,8 +45,10 @@ export function BarChartCard({
       {...chartProps}
       onLayout={(event) => setWidth(event.nativeEvent.layout.width - 2 * SPACING.cardPadding)}
     >
-      <Row justify="space-between" isWrapping>
-        <AppText variant="button">{title}</AppText>
+      <Row align="flex-start">
+        <AppText variant="button" isFlexible>
+          {title}
+        </AppText>
         <AppText variant="button">{total}</AppText>
       </Row>
       <Bars entries={entries} width={width} isNumbered={isNumbered} hasTopLabels={hasTopLabels} />

@@ -20,7 +20,7 @@ interface BarsProps {
 
 const CHART_HEIGHT = 108;
 /** Leaves room for the label above the highest bar. */
-const MAX_BAR_HEIGHT = 92;
+const MAX_BAR_HEIGHT = 88;
 const MIN_BAR_HEIGHT = 3;
 const MAX_BAR_WIDTH = 56;
 const BAR_WIDTH_RATIO = 0.7;
@@ -38,7 +38,8 @@ export function Bars({ entries, width, isNumbered, hasTopLabels }: BarsProps): R
   }
   const columnWidth = width / entries.length;
   const barWidth = Math.min(columnWidth * BAR_WIDTH_RATIO, MAX_BAR_WIDTH);
-  const spacing = columnWidth - barWidth;
+  // BarChart applies initialSpacing twice, so each bar spans its column and barStyle insets it.
+  const barStyle = { left: (columnWidth - barWidth) / 2, width: barWidth };
   const values = entries.map(({ value }) => value);
   const data = entries.map(({ value, color, topLabel }): barDataItem => ({
     value,
@@ -61,12 +62,13 @@ export function Bars({ entries, width, isNumbered, hasTopLabels }: BarsProps): R
         height={CHART_HEIGHT}
         maxValue={(Math.max(...values) * CHART_HEIGHT) / MAX_BAR_HEIGHT}
         minHeight={MIN_BAR_HEIGHT}
-        barWidth={barWidth}
+        barWidth={columnWidth}
+        barStyle={barStyle}
         barBorderRadius={Math.min(barWidth / 3, 9)}
-        spacing={spacing}
-        initialSpacing={spacing / 2}
+        spacing={0}
+        initialSpacing={0}
         endSpacing={0}
-        topLabelContainerStyle={{ left: -spacing, width: barWidth + 2 * spacing }}
+        topLabelContainerStyle={styles.topLabel}
         hideAxesAndRules
         yAxisLabelWidth={0}
         yAxisThickness={0}
@@ -92,5 +94,6 @@ export function Bars({ entries, width, isNumbered, hasTopLabels }: BarsProps): R
 
 const styles = StyleSheet.create({
   bars: { pointerEvents: 'none' },
+  topLabel: { paddingBottom: 2 },
   placeholder: { height: CHART_HEIGHT },
 });

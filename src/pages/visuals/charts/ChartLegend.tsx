@@ -22,9 +22,9 @@ export function ChartLegend({ entries, isNumbered }: ChartLegendProps): ReactNod
             </AppText>
           )}
           <ColorDot color={color} />
-          <AppText numberOfLines={2} isFlexible>
-            {name}
-          </AppText>
+          <Column isFlexible>
+            <AppText numberOfLines={2}>{name}</AppText>
+          </Column>
           <AppText variant="bodyStrong" isTabular>
             {valueText}
           </AppText>
