@@ -23,3 +23,15 @@ it('divides the ring in proportion to the hours, with a gap after each category'
     { color: '#1F9AA5', startFraction: 0.75, endFraction: 0.99 },
   ]);
 });
+
+it('orders the segments like the categories', () => {
+  const hours = [
+    { categoryId: 'admin', hours: 2 },
+    { categoryId: 'teaching', hours: 6 },
+  ];
+
+  expect(buildRingSegments(hours, CATEGORIES)).toMatchObject([
+    { color: '#EA7600' },
+    { color: '#1F9AA5' },
+  ]);
+});

@@ -77,10 +77,10 @@ it('lists day types and shortcuts in the order that the user chose', async () =>
   ]);
 });
 
-it('summarises the hours, place and distance of a shortcut', async () => {
+it('summarises the day type, hours, place and distance of a shortcut', async () => {
   const { sections } = await loadWatchState(context);
 
-  expect(sections[1].items[0].summary).toBe('8\u00a0h · Campus · 124\u00a0km');
+  expect(sections[1].items[0].summary).toBe('Course day · 8\u00a0h · Campus · 124\u00a0km');
 });
 
 it('omits a hidden day type', async () => {

@@ -20,7 +20,7 @@ import { WATCH_SETTING } from './watchSetting';
 /** The watch stays usable for this many days without a launch of the phone app. */
 const SENT_DAY_COUNT = DAYS_PER_WEEK;
 
-function describeDay(day: DayEntry, catalog: Catalog, { t }: Localization): string {
+function buildDaySummary(day: DayEntry, catalog: Catalog, { t }: Localization): string {
   if (day.leaveKind !== 'none') {
     return t(`common.leaveKind.${day.leaveKind}`);
   }
@@ -41,7 +41,7 @@ function buildDay(
     status: day.status,
     statusLabel: localization.t(`common.dayStatus.${day.status}`),
     hoursLabel: localization.formatHours(sumHours(day.hours)),
-    summary: describeDay(day, catalog, localization),
+    summary: buildDaySummary(day, catalog, localization),
     segments: buildRingSegments(day.hours, catalog.categories),
     isReadOnly: archivedMonths.includes(getMonth(day.date)),
   };
