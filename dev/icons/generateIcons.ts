@@ -1,8 +1,7 @@
 /** Renders assets/logo.svg to every icon and splash image: npx tsx dev/icons/generateIcons.ts */
 import { readFile } from 'node:fs/promises';
 import path from 'node:path';
-import { chromium } from '@playwright/test';
-import which from 'which';
+import { launchChromium } from '../launchChromium';
 
 interface IconVariant {
   fileName: string;
@@ -51,7 +50,7 @@ function buildIconHtml(logoSvg: string, variant: IconVariant): string {
 
 async function generateIcons(): Promise<void> {
   const logoSvg = await readFile(path.join(ASSETS_DIRECTORY, 'logo.svg'), 'utf8');
-  const browser = await chromium.launch({ executablePath: await which('chromium') });
+  const browser = await launchChromium();
   const page = await browser.newPage();
   for (const variant of ICON_VARIANTS) {
     await page.setViewportSize({ width: variant.sizePx, height: variant.sizePx });
