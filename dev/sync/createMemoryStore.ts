@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { ROW_OVERHEAD_BYTES, type ChangedRecord, type SyncStore } from '../../server/src/SyncStore';
 import { AccountErasedError, QuotaExceededError } from '../../server/src/errors';
+import { planRecordWrite } from '../../server/src/planRecordWrite';
 import { DEFAULT_ACCOUNT_QUOTA_BYTES } from '../../server/src/readConfiguration';
 import { MAX_PAGE_PAYLOAD_BYTES, MAX_PAGE_RECORD_COUNT } from '../../src/api/syncProtocol';
-import { sumNumbers } from '../../src/domain/sumNumbers';
 
 interface MemoryAccount {
   id: string;
@@ -54,14 +54,12 @@ export function createMemoryStore(quotaBytes = DEFAULT_ACCOUNT_QUOTA_BYTES): Syn
   return {
     async saveRecords(tokenHash, records) {
       const storedRecords = findAccount(tokenHash)?.records;
-      const laterRecords = records.filter(
-        ({ id, updatedAt }) => updatedAt > (storedRecords?.get(id)?.updatedAt ?? -Infinity),
-      );
-      const addedByteCounts = laterRecords.map(
-        ({ id, payload }) => getUsage(payload) - getUsage(storedRecords?.get(id)?.payload),
-      );
-      const account = reserveBytes(tokenHash, sumNumbers(addedByteCounts));
-      for (const record of laterRecords) {
+      const plan = planRecordWrite(records, (id) => {
+        const stored = storedRecords?.get(id);
+        return stored && { updatedAt: stored.updatedAt, payloadBytes: stored.payload.length };
+      });
+      const account = reserveBytes(tokenHash, plan.addedBytes);
+      for (const record of [...plan.newRecords, ...plan.replacementRecords]) {
         account.lastChangedAt = Math.max(Date.now(), account.lastChangedAt + 1);
         account.records.set(record.id, { ...record, changedAt: account.lastChangedAt });
       }

@@ -19,9 +19,12 @@ CREATE TABLE records (
   changed_at bigint NOT NULL,
   id text COLLATE "C" NOT NULL,
   payload text NOT NULL,
-  PRIMARY KEY (account_id, id),
-  UNIQUE (account_id, changed_at)
+  PRIMARY KEY (account_id, id)
 );
+
+-- The predicate holds for every row. It hides the index from lookups by id: for an account that
+-- the statistics do not know yet, the planner would prefer it and scan the whole account per id.
+CREATE UNIQUE INDEX records_by_change_time ON records (account_id, changed_at) WHERE changed_at > 0;
 
 CREATE TABLE media (
   account_id bigint NOT NULL REFERENCES accounts,

@@ -14,6 +14,7 @@ import { HttpError } from './errors';
 import { DEFAULT_RATE_LIMIT_PER_MINUTE } from './readConfiguration';
 import { registerMediaRoutes } from './routes/registerMediaRoutes';
 import { registerSyncRoutes } from './routes/registerSyncRoutes';
+import { SCHEMA_FORMATS } from './routes/schemas';
 
 const REQUEST_TIMEOUT_MS = 300_000;
 
@@ -58,7 +59,7 @@ export function createServer(
     ...fastifyOptions,
     bodyLimit: MAX_BODY_BYTES,
     requestTimeout: REQUEST_TIMEOUT_MS,
-    ajv: { customOptions: { coerceTypes: false } },
+    ajv: { customOptions: { coerceTypes: false, formats: SCHEMA_FORMATS } },
     // The router's default limit of 100 characters is below the length of a valid media id.
     routerOptions: { maxParamLength: 1024 },
   });

@@ -1,43 +1,40 @@
 import type { Pool, PoolClient } from 'pg';
 import { MAX_PAGE_PAYLOAD_BYTES, MAX_PAGE_RECORD_COUNT } from '../../../src/api/syncProtocol';
-import {
-  ROW_OVERHEAD_BYTES,
-  type ChangedRecord,
-  type RecordPage,
-  type StoredRecord,
-} from '../SyncStore';
+import { type ChangedRecord, type RecordPage, type StoredRecord } from '../SyncStore';
+import { planRecordWrite, type StoredVersion } from '../planRecordWrite';
 import type { Account } from './accountQueries';
 
-// The subquery on `records` reads the statement's snapshot, and so sees the replaced payload.
-const UPSERT_RECORDS = `
-  WITH written AS (
-    INSERT INTO records (account_id, id, updated_at, changed_at, payload)
-    SELECT $1, id, updated_at, $2::bigint + position, payload
-    FROM unnest($3::text[], $4::bigint[], $5::text[])
-      WITH ORDINALITY AS pushed (id, updated_at, payload, position)
-    ON CONFLICT (account_id, id) DO UPDATE
-      SET updated_at = excluded.updated_at,
-        changed_at = excluded.changed_at,
-        payload = excluded.payload
-      WHERE excluded.updated_at > records.updated_at
-    RETURNING id, changed_at, octet_length(payload) AS payload_bytes
-  )
-  SELECT max(changed_at) AS "lastChangedAt",
-    sum(payload_bytes + ${ROW_OVERHEAD_BYTES} - coalesce((
-      SELECT octet_length(payload) + ${ROW_OVERHEAD_BYTES}
-      FROM records WHERE account_id = $1 AND id = written.id
-    ), 0)) AS "addedBytes"
-  FROM written
-  HAVING count(*) > 0`;
+// Lists travel as comma-separated text, because pg escapes each element of an array parameter and
+// PostgreSQL parses it again. No valid id, time or payload contains a comma.
+
+// LIMIT keeps the subquery an index lookup instead of a join with all of the account's records.
+const SELECT_VERSIONS = `
+  SELECT stored.*
+  FROM unnest(string_to_array($2, ',')) AS pushed (id), LATERAL (
+    SELECT id, updated_at AS "updatedAt", octet_length(payload) AS "payloadBytes"
+    FROM records WHERE account_id = $1 AND id = pushed.id LIMIT 1
+  ) AS stored`;
+
+// A list of one empty payload splits into no elements, which unnest pads with NULL.
+const INSERT_RECORDS = `
+  INSERT INTO records (account_id, id, updated_at, changed_at, payload)
+  SELECT $1, id, updated_at::bigint, $2::bigint + position, coalesce(payload, '')
+  FROM unnest(string_to_array($3, ','), string_to_array($4, ','), string_to_array($5, ','))
+    WITH ORDINALITY AS pushed (id, updated_at, payload, position)`;
+
+const REPLACE_RECORDS = `${INSERT_RECORDS}
+  ON CONFLICT (account_id, id) DO UPDATE SET (updated_at, changed_at, payload) =
+    (excluded.updated_at, excluded.changed_at, excluded.payload)`;
 
 // The first record is always returned, so that a cursor can pass a record of any size.
+// `changed_at > 0` selects the partial index records_by_change_time.
 const SELECT_PAGE = `
   SELECT id, updated_at AS "updatedAt", changed_at AS "changedAt", payload
   FROM (
     SELECT *, sum(octet_length(payload))
       OVER (ORDER BY changed_at ROWS UNBOUNDED PRECEDING) AS running_bytes
     FROM records
-    WHERE account_id = $1 AND changed_at > $2
+    WHERE account_id = $1 AND changed_at > $2 AND changed_at > 0
     ORDER BY changed_at
     LIMIT ${MAX_PAGE_RECORD_COUNT}
   ) AS candidates
@@ -49,19 +46,37 @@ interface UpsertResult {
   lastChangedAt: number;
 }
 
+function joinField(records: StoredRecord[], field: keyof StoredRecord): string {
+  return records.map((record) => record[field]).join(',');
+}
+
+/** The caller holds the account's row lock, so no other write falls between the statements. */
 export async function upsertRecords(
   client: PoolClient,
   account: Account,
   records: StoredRecord[],
 ): Promise<UpsertResult> {
-  const { rows } = await client.query<UpsertResult>(UPSERT_RECORDS, [
+  let lastChangedAt = account.lastChangedAt;
+
+  async function writeRecords(name: string, text: string, batch: StoredRecord[]): Promise<void> {
+    if (batch.length === 0) {
+      return;
+    }
+    const baseTime = Math.max(Date.now(), lastChangedAt);
+    const lists = (['id', 'updatedAt', 'payload'] as const).map((field) => joinField(batch, field));
+    await client.query({ name, text, values: [account.id, baseTime, ...lists] });
+    lastChangedAt = baseTime + batch.length;
+  }
+
+  const { rows } = await client.query<StoredVersion & { id: string }>(SELECT_VERSIONS, [
     account.id,
-    Math.max(Date.now(), account.lastChangedAt),
-    records.map((record) => record.id),
-    records.map((record) => record.updatedAt),
-    records.map((record) => record.payload),
+    joinField(records, 'id'),
   ]);
-  return rows[0] ?? { addedBytes: 0, lastChangedAt: account.lastChangedAt };
+  const versionsById = new Map(rows.map((row) => [row.id, row]));
+  const plan = planRecordWrite(records, (id) => versionsById.get(id));
+  await writeRecords('insert-records', INSERT_RECORDS, plan.newRecords);
+  await writeRecords('replace-records', REPLACE_RECORDS, plan.replacementRecords);
+  return { addedBytes: plan.addedBytes, lastChangedAt };
 }
 
 export async function selectRecordPage(

@@ -53,6 +53,7 @@ describeEachStore((createClient) => {
       { updatedAt: '2016-12-31T23:59:60Z' },
       { payload: 'not base64' },
       { payload: 'AA,A' },
+      { payload: 'AAAAA' },
       { payload: undefined },
     ])('stores nothing of a request that holds a record with %p', async (overrides) => {
       const client = createClient();
@@ -64,6 +65,14 @@ describeEachStore((createClient) => {
 
       expect(response.statusCode).toBe(400);
       expect((await client.pullPage()).records).toEqual([]);
+    });
+
+    it('stores an empty payload', async () => {
+      const client = createClient();
+
+      await client.pushRecords([createRecord({ payload: '' })]);
+
+      expect((await client.pullPage()).records).toMatchObject([{ payload: '' }]);
     });
 
     it('rejects more than 500 records', async () => {
