@@ -10,9 +10,8 @@ export function listValues(amounts: PrintedAmount[], role: AmountRole): Cents[] 
   return amounts.filter((amount) => amount.role === role).map(({ cents }) => cents);
 }
 
-/** Returns the card payments, and the cash payments less the change. */
-export function listPayments(amounts: PrintedAmount[]): Cents[] {
+/** Returns each amount of cash tendered, less the change. */
+export function listCashPayments(amounts: PrintedAmount[]): Cents[] {
   const [change = 0] = listValues(amounts, 'change');
-  const cashPayments = listValues(amounts, 'cash').map((cash) => cash - change);
-  return [...listValues(amounts, 'card'), ...cashPayments];
+  return listValues(amounts, 'cash').map((cash) => cash - change);
 }

@@ -3,7 +3,7 @@ import { listRepeatedValues } from '../listRepeatedValues';
 import { selectBestCandidate } from '../selectBestCandidate';
 import type { ReceiptLine } from '../text/ReceiptLine';
 import { readAmountRows, type AmountRow } from './AmountRow';
-import { listPayments, listValues, type PrintedAmount } from './PrintedAmount';
+import { listCashPayments, listValues, type PrintedAmount } from './PrintedAmount';
 import {
   isAdjustment,
   isCashPayment,
@@ -65,8 +65,9 @@ function collectEvidence(
   return {
     labelledAsDue: listValues(amounts, 'amountDue'),
     followedByCashAndChange: cashPayments.map(([total]) => total.cents),
-    paid: listPayments(amounts),
+    paidByCard: listValues(amounts, 'card'),
     labelledAsTotal: totals,
+    paidInCash: listCashPayments(amounts),
     netPlusTax: listGrossAmounts(amounts),
     adjusted: adjustments.map(([, , adjustedTotal]) => adjustedTotal.cents),
     sumOfItems: listItemSums(values),

@@ -1,5 +1,5 @@
 import type { AmountRow } from './AmountRow';
-import { listPayments, type PrintedAmount } from './PrintedAmount';
+import { listCashPayments, listValues, type PrintedAmount } from './PrintedAmount';
 import { isTotalRole } from './classifyLabel';
 
 /** Consecutive rows that hold only words, and the rows of amounts that follow them. */
@@ -51,7 +51,7 @@ function labelFromBelow(row: AmountRow, index: number, rows: AmountRow[]): Print
 }
 
 function isTotalPaid(amounts: PrintedAmount[]): boolean {
-  const payments = new Set(listPayments(amounts));
+  const payments = new Set([...listValues(amounts, 'card'), ...listCashPayments(amounts)]);
   return amounts.some(({ role, cents }) => isTotalRole(role) && payments.has(cents));
 }
 

@@ -1,4 +1,5 @@
-import { shiftDate, type IsoDate } from '../../calendar/IsoDate';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { toLocalDate, type IsoDate } from '../../calendar/IsoDate';
 import type { RecognitionOptions } from '../RecognitionOptions';
 import { listRepeatedValues } from '../listRepeatedValues';
 import { selectBestCandidate, type CandidateRule } from '../selectBestCandidate';
@@ -21,14 +22,29 @@ const DAYS_PER_YEAR = 365;
 const MAX_FUTURE_DAY_COUNT = 1;
 const TIME = /\d[:H][0-5]\d/;
 
+function getAgeInDays(date: IsoDate, today: IsoDate): number {
+  return differenceInCalendarDays(toLocalDate(today), toLocalDate(date));
+}
+
+function isRecent(date: IsoDate, today: IsoDate): boolean {
+  return getAgeInDays(date, today) <= RECENT_DAY_COUNT;
+}
+
+/** Departs from the likeliest of `dates` only when that is over a year old and another is recent. */
+function selectInterpretation(dates: IsoDate[], today: IsoDate): IsoDate | undefined {
+  const pastDates = dates.filter((date) => getAgeInDays(date, today) >= -MAX_FUTURE_DAY_COUNT);
+  const [likeliestDate] = pastDates;
+  if (!likeliestDate || getAgeInDays(likeliestDate, today) <= DAYS_PER_YEAR) {
+    return likeliestDate;
+  }
+  return pastDates.find((date) => isRecent(date, today)) ?? likeliestDate;
+}
+
 function listCandidates(lines: ReceiptLine[], options: RecognitionOptions): DateCandidate[] {
   const isMonthFirst = isMonthPrintedFirst(lines, options);
-  const latestDate = shiftDate(options.today, MAX_FUTURE_DAY_COUNT);
-  const oneYearAgo = shiftDate(options.today, -DAYS_PER_YEAR);
   return lines.flatMap(({ foldedText }, index) =>
     readDates(foldedText, isMonthFirst).flatMap(({ interpretations, precedingText }) => {
-      const pastDates = interpretations.filter((date) => date <= latestDate);
-      const date = pastDates.find((pastDate) => pastDate >= oneYearAgo) ?? pastDates[0];
+      const date = selectInterpretation(interpretations, options.today);
       const previousText = lines[index - 1]?.foldedText ?? '';
       const label = precedingText || (/\d/.test(previousText) ? '' : previousText);
       const context = [previousText, foldedText, lines[index + 1]?.foldedText].join('\n');
@@ -43,9 +59,8 @@ export function findPurchaseDate(
 ): IsoDate | null {
   const candidates = listCandidates(lines, options);
   const repeatedDates = new Set(listRepeatedValues(candidates.map(({ date }) => date)));
-  const earliestRecentDate = shiftDate(options.today, -RECENT_DAY_COUNT);
   const rules: Record<string, CandidateRule<DateCandidate>> = {
-    isRecent: ({ date }) => date >= earliestRecentDate,
+    isRecent: ({ date }) => isRecent(date, options.today),
     isRepeated: ({ date }) => repeatedDates.has(date),
     isBesideTime: ({ context }) => TIME.test(context),
     hasPurchaseLabel: ({ label }) => PURCHASE_DATE.test(label) && !OTHER_DATE.test(label),
