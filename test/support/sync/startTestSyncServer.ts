@@ -1,5 +1,9 @@
+import axios from 'axios';
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import { startDevelopmentSyncServer } from '../../../dev/sync/startDevelopmentSyncServer';
+
+// The iOS and Android presets resolve the phone build of axios, which has no transport under Jest.
+axios.defaults.adapter = jest.requireActual('axios/dist/node/axios.cjs').getAdapter('http');
 
 type Interceptor = (request: FastifyRequest, reply: FastifyReply) => unknown;
 
