@@ -1,11 +1,14 @@
 import { createImageBytes } from '../../../test/support/adapters/fakeDocuments';
+import { createReceiptFixture } from '../../../test/support/fixtures';
 import {
   createReportContext,
   exportAndUnzip,
   REPORT_MONTH,
   saveReceiptsWithFiles,
+  saveRecords,
   ZIP_FAULTS,
 } from '../../../test/support/reportContext';
+import { startPairedDevices } from '../../../test/support/sync/pairDevices';
 import { CancellationError } from '../Progress';
 import { exportMonth } from './exportMonth';
 
@@ -81,6 +84,17 @@ it('names a receipt whose file is missing', async () => {
     messageKey: 'export.errors.missingFile',
     values: { receiptId: 'receipt-1', receipt: 'Librairie du Parc · 02/03/2027 · €40.00' },
   });
+});
+
+it('downloads a file that only the sync server has', async () => {
+  const { server, phone, tablet } = await startPairedDevices();
+  await phone.saveReceiptWithFile();
+  await phone.syncOnce();
+  await saveRecords(tablet, 'receipt', [createReceiptFixture()]);
+
+  const { zip } = await exportAndUnzip(tablet).finally(() => server.close());
+
+  expect(await zip.file(/^receipts\//)[0].async('string')).toBe('photo');
 });
 
 it('does not export a file outside the receipts directory', async () => {

@@ -1,10 +1,11 @@
-import type { MonthlyReport } from '../../domain/report/MonthlyReport';
+import { listReceiptPaths, type MonthlyReport } from '../../domain/report/MonthlyReport';
 import { sumNumbers } from '../../domain/sumNumbers';
 import type { Localization } from '../../i18n/createLocalization';
 import { LocalizedError } from '../LocalizedError';
 import { throwIfCancelled, type ProgressOptions } from '../Progress';
 import type { ServiceContext } from '../ServiceContext';
 import { loadLocalization } from '../preferences/preferences';
+import { downloadMissingFiles } from '../sync/downloadMissingFiles';
 import { buildReportCsv } from './buildReportCsv';
 import { createFileAtomically } from './createFileAtomically';
 import { discardFile } from './discardFile';
@@ -46,6 +47,7 @@ export async function writeReportZip(
 ): Promise<void> {
   const { fileStorage, clock } = context.adapters;
   assertReceiptsConfirmed(report);
+  await downloadMissingFiles(context, listReceiptPaths(report), options);
   const localization = await loadLocalization(context);
   const receiptEntries = await listReceiptEntries(context, report, localization);
   const receiptByteCount = sumNumbers(receiptEntries.map((entry) => entry.byteCount));

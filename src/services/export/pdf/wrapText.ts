@@ -15,6 +15,7 @@ const BOLD_WIDTH_FACTOR = 1.06;
 /** Absorbs floating-point error where a column is exactly as wide as its text. */
 const WIDTH_TOLERANCE = 0.01;
 const LINE_BREAKS = /[\n\v\f\r\u0085\u2028\u2029]+/;
+const CONTROL_CHARACTER = /[\p{Cc}\u2028\u2029]/u;
 /** A no-break space, as in a French amount, is not a break opportunity. */
 const WORDS = /[^ \t]+/g;
 
@@ -72,6 +73,13 @@ function splitLongWord(word: string, maxWidth: number, font: Font): string[] {
  * is known without a layout engine and does not depend on the font.
  */
 export function wrapText(text: string, maxWidth: number, font: Font): string[] {
+  // Most cells fit on one line, and a report can have 3,000 of them.
+  if (
+    !CONTROL_CHARACTER.test(text) &&
+    estimateTextWidth(text, font) <= maxWidth + WIDTH_TOLERANCE
+  ) {
+    return text === '' ? [] : [text];
+  }
   return text.split(LINE_BREAKS).flatMap((paragraph) => {
     const words = paragraph.match(WORDS) ?? [];
     const parts = words.flatMap((word) => splitLongWord(word, maxWidth, font));
