@@ -32,7 +32,7 @@ function ReceiptDescription({ receipt, claimRules }: ReceiptRowProps): ReactNode
       <AppText variant="bodyStrong" tone={merchant ? undefined : 'neutral'} numberOfLines={2}>
         {merchant || t(isConfirmed ? 'receipts.list.noMerchant' : 'receipts.list.newReceipt')}
       </AppText>
-      <Row gap={2} isWrapping style={styles.details}>
+      <Row gap={5} isWrapping>
         {details.length > 0 && (
           <AppText variant="caption" tone="neutral" numberOfLines={2}>
             {details.join(' · ')}
@@ -89,6 +89,5 @@ export const ReceiptRow = memo(function ReceiptRow(props: ReceiptRowProps): Reac
 
 const styles = StyleSheet.create({
   row: { paddingVertical: 11 },
-  details: { columnGap: 6 },
   amounts: { maxWidth: '42%' },
 });

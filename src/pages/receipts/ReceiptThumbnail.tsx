@@ -46,9 +46,11 @@ const useStyles = createStylesHook((colors) => ({
     alignItems: 'center',
     justifyContent: 'center',
     overflow: 'hidden',
+    borderWidth: 1,
+    borderColor: colors.divider,
     borderRadius: RADIUS.iconTile,
     backgroundColor: colors.input,
   },
-  pdf: { backgroundColor: colors.tones.primary.background },
-  missing: { borderWidth: 1, borderStyle: 'dashed', borderColor: colors.outline },
+  pdf: { borderWidth: 0, backgroundColor: colors.tones.primary.background },
+  missing: { borderStyle: 'dashed', borderColor: colors.outline },
 }));

@@ -1,11 +1,14 @@
 import type { ParseKeys } from 'i18next';
 import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Chip } from '../../components/Chip';
 import { ChipGroup } from '../../components/ChipGroup';
 import { Column, Row } from '../../components/Stack';
 import { FieldError } from '../../components/form/FieldError';
+import type { NamedCategory } from '../../domain/catalog/Category';
 import { useLocalization } from '../../hooks/useLocalization';
+import { SPACING } from '../../theme/metrics';
 import { getCategoryIcon } from '../receipts/getCategoryIcon';
 import { SuggestionMark } from './SuggestionMark';
 import type { ReviewForm } from './useReviewForm';
@@ -26,30 +29,53 @@ function getSuggestionNoteKey({ receipt, values, isSuggested }: ReviewForm): Par
   return isMerchantLearned ? 'receipts.review.learnedBoth' : 'receipts.review.learnedCategory';
 }
 
+/** The stored category comes first, so that it is visible without scrolling. */
+function listCategoryOptions({ receipt, claimRules, isReadOnly }: ReviewForm): NamedCategory[] {
+  const storedCategories = claimRules.categories.filter(({ id }) => id === receipt.categoryId);
+  const otherCategories = claimRules.categories.filter(
+    ({ id, kind, archived }) => kind === 'expense' && !archived && id !== receipt.categoryId,
+  );
+  return isReadOnly ? storedCategories : [...storedCategories, ...otherCategories];
+}
+
+function CategoryChips({ form }: { form: ReviewForm }): ReactNode {
+  const { t } = useLocalization();
+  const label = t('receipts.review.category');
+  const chips = listCategoryOptions(form).map(({ id, name }) => (
+    <Chip
+      key={id}
+      label={name}
+      icon={id === form.values.categoryId ? getCategoryIcon(id) : undefined}
+      isSelected={id === form.values.categoryId}
+      isDisabled={form.isReadOnly}
+      onPress={() => form.changeValues({ categoryId: id })}
+    />
+  ));
+  // Without a suggestion the user has to choose, so every option is visible.
+  if (form.receipt.categoryId === null && !form.isRecognizing) {
+    return <ChipGroup label={label}>{chips}</ChipGroup>;
+  }
+  return (
+    <ScrollView
+      role="group"
+      aria-label={label}
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.scrollView}
+      contentContainerStyle={styles.chips}
+    >
+      {chips}
+    </ScrollView>
+  );
+}
+
 export function CategoryChoice({ form }: { form: ReviewForm }): ReactNode {
   const { t } = useLocalization();
   const noteKey = getSuggestionNoteKey(form);
-  const categories = form.claimRules.categories.filter(({ id, kind, archived }) => {
-    const isSelectable = kind === 'expense' && !archived && !form.isReadOnly;
-    return isSelectable || id === form.receipt.categoryId;
-  });
   return (
     <Column gap={4}>
-      <ChipGroup label={t('receipts.review.category')}>
-        {categories.map(({ id, name }) => {
-          const isSelected = id === form.values.categoryId;
-          return (
-            <Chip
-              key={id}
-              label={name}
-              icon={isSelected ? getCategoryIcon(id) : undefined}
-              isSelected={isSelected}
-              isDisabled={form.isReadOnly}
-              onPress={() => form.changeValues({ categoryId: id })}
-            />
-          );
-        })}
-      </ChipGroup>
+      <CategoryChips form={form} />
       <FieldError message={form.getError('categoryId')} />
       {noteKey && (
         <Row gap={6}>
@@ -62,3 +88,8 @@ export function CategoryChoice({ form }: { form: ReviewForm }): ReactNode {
     </Column>
   );
 }
+
+const styles = StyleSheet.create({
+  scrollView: { marginHorizontal: -SPACING.cardPadding },
+  chips: { gap: 8, paddingHorizontal: SPACING.cardPadding },
+});

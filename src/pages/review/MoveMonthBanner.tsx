@@ -23,8 +23,7 @@ export function MoveMonthBanner({ form, onMove }: MoveMonthBannerProps): ReactNo
     <Banner
       tone="leave"
       icon={Calendar}
-      title={t('receipts.move.title')}
-      message={t('receipts.move.message', { month: formatMonth(claimMonth, 'withYear') })}
+      title={t('receipts.move.title', { month: formatMonth(claimMonth, 'withYear') })}
       actionLabel={t('receipts.move.action', { month: formatMonth(dateMonth, 'withYear') })}
       onPress={() => onMove(dateMonth)}
     />

@@ -34,6 +34,7 @@ export function ReceiptPhotoCard({ form, source }: ReceiptPhotoCardProps): React
         <>
           <Image
             source={source}
+            contentFit="fill"
             blurRadius={30}
             cachePolicy="none"
             style={[StyleSheet.absoluteFill, styles.backdrop]}
@@ -52,13 +53,12 @@ export function ReceiptPhotoCard({ form, source }: ReceiptPhotoCardProps): React
 
 const useStyles = createStylesHook((colors) => ({
   card: {
-    minHeight: 200,
+    minHeight: 224,
     flexGrow: 1,
     overflow: 'hidden',
     borderRadius: RADIUS.card,
-    backgroundColor: colors.inverseSurface,
+    backgroundColor: colors.outline,
   },
-  // The enlargement moves the blur's transparent edge outside the card.
-  backdrop: { opacity: 0.6, transform: [{ scale: 1.4 }] },
+  backdrop: { opacity: 0.5 },
   buttons: { position: 'absolute', right: SPACING.gap, bottom: SPACING.gap },
 }));

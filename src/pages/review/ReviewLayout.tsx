@@ -2,7 +2,6 @@ import MoneyChange from 'iconsax-react-nativejs/dist/cjs/MoneyChange';
 import ReceiptSearch from 'iconsax-react-nativejs/dist/cjs/ReceiptSearch';
 import Refresh from 'iconsax-react-nativejs/dist/cjs/Refresh';
 import { useState, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 import { ArchivedMonthBanner } from '../../components/ArchivedMonthBanner';
 import { Banner } from '../../components/Banner';
 import { Row } from '../../components/Stack';
@@ -57,7 +56,7 @@ export function ReviewLayout({ form, onMove, ...chromeProps }: ReviewLayoutProps
       <InvoiceCard form={form} />
       <ClaimCard form={form} />
       {!isReadOnly && (
-        <Row gap={0} justify="center" isWrapping style={styles.secondaryActions}>
+        <Row justify="space-evenly" isWrapping>
           <TextButton
             icon={MoneyChange}
             label={t('receipts.review.changeCurrency', { currency: values.invoiceCurrency })}
@@ -71,5 +70,3 @@ export function ReviewLayout({ form, onMove, ...chromeProps }: ReviewLayoutProps
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ secondaryActions: { columnGap: 24 } });

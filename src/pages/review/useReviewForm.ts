@@ -56,6 +56,7 @@ export function useReviewForm(receipt: Receipt): ReviewForm {
 
   const values = buildReviewValues(receipt, edits, claimRules, localization);
   const errors = validateReviewValues(values, localization);
+  const hasSuggestions = receipt.suggested !== null && receipt.claimCurrency === null;
 
   return {
     receipt,
@@ -66,7 +67,7 @@ export function useReviewForm(receipt: Receipt): ReviewForm {
     isReadOnly,
     isDirty: !isDeepEqual(values, buildReviewValues(receipt, {}, claimRules, localization)),
     isSuggested: (fieldName) =>
-      receipt.claimCurrency === null && !(fieldName in edits) && Boolean(values[fieldName]),
+      hasSuggestions && !(fieldName in edits) && Boolean(values[fieldName]),
     getError(fieldName) {
       const hasInput = touchedFields.includes(fieldName) && values[fieldName] !== '';
       return isSubmitted || hasInput ? errors[fieldName] : undefined;
