@@ -11,8 +11,17 @@ export interface AmountRow {
 }
 
 const WORD = /[A-ZА-Я]{4}/;
+const SPACE_BEFORE_NEXT_LABEL = /(?<=\d[.,]\d\d(?: ?€)?) (?=\(?[A-ZА-Я].*\d[.,]\d\d)/;
 
-function readAmountRow({ foldedText }: ReceiptLine): AmountRow {
+/** Splits `TOTAL 24,00 DONT TVA 1,25` after each amount, so that every amount has its own label. */
+function splitTotalLine({ foldedText }: ReceiptLine): string[] {
+  const [firstPart = '', ...otherParts] = foldedText.split(SPACE_BEFORE_NEXT_LABEL);
+  return otherParts.length > 0 && isTotalRole(classifyLabel(firstPart))
+    ? [firstPart, ...otherParts]
+    : [foldedText];
+}
+
+function readAmountRow(foldedText: string): AmountRow {
   const role = classifyLabel(foldedText);
   return {
     role,
@@ -22,14 +31,15 @@ function readAmountRow({ foldedText }: ReceiptLine): AmountRow {
 }
 
 export function readAmountRows(lines: ReceiptLine[]): AmountRow[] {
-  const rows = lines.map(readAmountRow);
+  const rowTexts = lines.flatMap(splitTotalLine);
+  const rows = rowTexts.map(readAmountRow);
   const decimalAmounts = new Set(rows.flatMap((row) => row.amounts));
   return rows.map((row, index) => {
     if (row.amounts.length > 0 || !isTotalRole(row.role)) {
       return row;
     }
     // `250 €` on a receipt that also prints `2.50` has lost its decimal separator.
-    const amounts = readWholeAmounts(lines[index]?.foldedText ?? '').filter(
+    const amounts = readWholeAmounts(rowTexts[index] ?? '').filter(
       (cents) => !decimalAmounts.has(cents / 100),
     );
     return { ...row, amounts };

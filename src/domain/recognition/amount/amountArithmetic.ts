@@ -46,7 +46,7 @@ function isDiscount([total, discount, reducedTotal]: AmountTriple): boolean {
 function isSurcharge([base, surcharge, total]: AmountTriple): boolean {
   return (
     (surcharge.role === 'tip' || surcharge.role === 'tax') &&
-    (isTotalRole(total.role) || total.role === 'card') &&
+    (isTotalRole(total.role) || total.role === 'card' || total.role === 'cash') &&
     base.cents + surcharge.cents === total.cents
   );
 }

@@ -1,12 +1,12 @@
 import { createKeywordPattern } from '../text/createKeywordPattern';
 
 export const AMOUNT_DUE = createKeywordPattern({
-  en: `grand total, amount due, total due, balance due, to pay, to be paid, payable, amount paid, total paid,
+  en: `grand total, amount due, total due, balance due, to pay, to be paid, payable,
     rounded total, total rounded, nett total, net amt, net total, invoice total, order total`,
   fr: 'à payer, à régler, montant dû, total dû, total ttc, montant ttc, total facture',
   de: 'zu zahlen, zahlbetrag, endbetrag, endsumme, gesamtbetrag, gesamtsumme, rechnungsbetrag',
   es: 'a pagar, a abonar, importe total, total factura',
-  pt: 'a pagar, valor total, total pago',
+  pt: 'a pagar, valor total',
   ro: 'de plată, total lei',
   ru: 'к оплате, итог, итого',
   uk: 'до сплати, до оплати',
@@ -64,27 +64,28 @@ export const INCLUDING = createKeywordPattern({
   bg: 'с ддс',
 });
 
+/** Includes payments by an unnamed method, since they too can exceed the total. */
 export const CASH = createKeywordPattern({
-  en: 'cash, tender, cash tend, received',
-  fr: 'espèce, reçu, liquide',
-  de: 'bar, bargeld, barzahlung, gegeben, geg',
-  es: 'efectivo, entregado, entrega, contado, metálico',
-  pt: 'dinheiro, numerário, entregue, recebido',
-  ro: 'numerar',
-  ru: 'наличн, получено',
+  en: 'cash, tender, cash tend, received, paid, payment',
+  fr: 'espèce, reçu, liquide, paiement, règlement, payé',
+  de: 'bar, bargeld, barzahlung, gegeben, geg, bezahlt',
+  es: 'efectivo, entregado, entrega, contado, metálico, pagado',
+  pt: 'dinheiro, numerário, entregue, recebido, pago',
+  ro: 'numerar, plătit',
+  ru: 'наличн, получено, оплата',
   uk: 'готівк, отримано',
-  bg: 'в брой',
+  bg: 'в брой, платено',
 });
 
 export const CARD = createKeywordPattern({
   common: 'visa, master, maestro, amex, american express, debit, credit, paypal, emv, contactless',
-  en: 'card, paid, payment, discover, eftpos',
-  fr: 'carte, cb, c.b, bancaire, chèque, paiement, règlement, payé',
-  de: 'karte, girocard, ec, unbar, bezahlt',
-  es: 'tarjeta, tarj, pagado',
-  pt: 'cartão, multibanco, mb way, pix, pago',
-  ro: 'card, plătit',
-  ru: 'безнал, карта, картой, электронными, оплата',
+  en: 'card, discover, eftpos',
+  fr: 'carte, cb, c.b, bancaire, chèque',
+  de: 'karte, girocard, ec, unbar',
+  es: 'tarjeta, tarj',
+  pt: 'cartão, multibanco, mb way, pix',
+  ro: 'card',
+  ru: 'безнал, карта, картой, электронными',
   uk: 'безготівк, картк',
   bg: 'карта, дебитна, кредитна',
 });

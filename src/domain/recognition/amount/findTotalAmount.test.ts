@@ -39,6 +39,9 @@ describe('findTotalAmount', () => {
     ['the net total and the tax', 'TOTAL HT 10,33 | TOTAL TVA 2,07 | TOTAL TTC 12,40'],
     ['a subtotal before a discount', 'SUBTOTAL 20.00 | COUPON -7.60 | TOTAL 12.40'],
     ['a total before a discount', 'TOTAL 20,00 | REMISE -7,60 | TOTAL 12,40'],
+    ['a payment by an unnamed method', 'TOTAL 12,40 | REGLEMENT 50,00'],
+    ['the amount paid before change', 'TOTAL 12.40 | AMOUNT PAID 50.00 | CHANGE 37.60'],
+    ['the tax on the same line', 'TOTAL 12,40 € dont TVA 2,07 €'],
     ['savings', 'TOTAL 12.40 | TOTAL SAVINGS 31.00'],
     ['a loyalty balance', 'TOTAL 12,40 | SOLDE FIDELITE TOTAL 88,10'],
     ['share capital', 'Capital social 50.000,00 | Total 12,40'],
@@ -64,6 +67,10 @@ describe('findTotalAmount', () => {
 
   it('does not join an item count to the total', () => {
     expect(findAmountInText('Desk 100,00 | Lamp 24,00 | TOTAL 2 124,00 | CB 124,00')).toBe(12_400);
+  });
+
+  it('takes the only amount on a ticket without keywords', () => {
+    expect(findAmountInText('PARKING | 12,40 EUR')).toBe(1240);
   });
 
   it('prefers the rounded total', () => {
@@ -93,7 +100,7 @@ describe('findTotalAmount', () => {
     },
   );
 
-  it.each(['', 'Pen 2,00', 'TOTAL', 'TOTAL 3', 'TOTAL 99.999.999,00'])(
+  it.each(['', 'Pen 2,00 | Ink 3,00', 'TOTAL', 'TOTAL 3', 'TOTAL 99.999.999,00'])(
     'returns null for "%s"',
     (text) => {
       expect(findAmountInText(text)).toBeNull();

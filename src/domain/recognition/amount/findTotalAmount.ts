@@ -42,7 +42,9 @@ function analyzeAmounts(rows: AmountRow[]): AmountAnalysis {
     amounts,
     totals: [...totals],
     hasDetachedTotalLabel: totals.size === 0 && rows.some(({ role }) => isTotalRole(role)),
-    cashPayments: cashPayments.filter(([, cash]) => !totals.has(cash.cents)),
+    cashPayments: cashPayments.filter(
+      ([, cash, change]) => change.role === 'change' || !totals.has(cash.cents),
+    ),
     adjustments: triples.filter(isAdjustment),
   };
 }
@@ -72,6 +74,7 @@ function collectEvidence(
     adjusted: adjustments.map(([, , adjustedTotal]) => adjustedTotal.cents),
     sumOfItems: listItemSums(values),
     repeated: listRepeatedValues(values),
+    onlyAmount: values.length === 1 ? values : [],
     largest: hasDetachedTotalLabel || totals.includes(largestCandidate) ? [largestCandidate] : [],
   };
 }

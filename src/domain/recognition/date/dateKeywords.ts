@@ -15,9 +15,9 @@ export const PURCHASE_DATE = createKeywordPattern({
 /** Deadlines, validity periods and the dates of a stay, a delivery or an earlier balance. */
 export const OTHER_DATE = createKeywordPattern({
   common: 'expir, exp, check in',
-  en: 'due, due date, until, till, valid, offer, ends, before, return by, through, thru, since, arrival, delivery, period',
-  fr: 'jusqu, avant, valable, échéance, limite, à partir, au, solde, arrivée, livraison',
-  de: 'bis, ab, gültig, fällig, zahlungsziel, anreise, liefer, zeitraum',
+  en: 'due, due date, until, till, valid, offer, ends, before, return by, through, thru, since, arrival, delivery, order date, period',
+  fr: 'jusqu, avant, valable, échéance, limite, à partir, au, solde, arrivée, livraison, la commande, de commande',
+  de: 'bis, ab, gültig, fällig, zahlungsziel, anreise, liefer, bestelldatum, zeitraum',
   es: 'hasta, vencimiento, caduc, desde, llegada',
   pt: 'até, vencimento, prazo',
   ro: 'până, scaden, valabil, termen',

@@ -28,8 +28,8 @@ export const BANK = createKeywordPattern({
 /** Introduces the buyer's name on an invoice. */
 export const RECIPIENT = createKeywordPattern({
   en: 'bill to, billed to, ship to, sold to, invoice to, billing address, attn',
-  fr: 'facturé à, adresse de facturation, adresse de livraison, destinataire',
-  de: 'rechnungsadresse, rechnungsanschrift, lieferadresse, empfänger',
+  fr: 'facturé à, adresse de facturation, adresse de livraison, destinataire, mme, mlle',
+  de: 'rechnungsadresse, rechnungsanschrift, lieferadresse, empfänger, herrn, frau',
   es: 'facturar a, datos del cliente, dirección de facturación',
   pt: 'faturado a, destinatário, adquirente',
   ro: 'cumpărător, beneficiar',
