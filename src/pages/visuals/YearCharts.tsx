@@ -9,7 +9,7 @@ import { getQueryData } from '../../redux/getQueryData';
 import { useYearSummaryQuery } from '../../redux/queries/reportQueries';
 import { MonthTotalsSection } from './MonthTotalsSection';
 import { BarChartCard } from './charts/BarChartCard';
-import { listClaimedEntries, listDistanceEntries, listHoursEntries } from './yearChartEntries';
+import { listClaimedEntries, listDistanceEntries, listTotalHoursEntries } from './yearChartEntries';
 
 export function YearCharts({ year }: { year: number }): ReactNode {
   const localization = useLocalization();
@@ -44,7 +44,7 @@ export function YearCharts({ year }: { year: number }): ReactNode {
       <BarChartCard
         title={t('visuals.year.hours')}
         total={formatHours(summary.hours)}
-        entries={listHoursEntries(months, localization)}
+        entries={listTotalHoursEntries(months, localization)}
         hasLegend={false}
         emptyIcon={Clock}
         emptyMessage={t('visuals.hours.empty')}

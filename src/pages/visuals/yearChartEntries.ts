@@ -36,7 +36,10 @@ export function listClaimedEntries(
     );
 }
 
-export function listHoursEntries(months: MonthSummary[], localization: Localization): BarEntry[] {
+export function listTotalHoursEntries(
+  months: MonthSummary[],
+  localization: Localization,
+): BarEntry[] {
   return months.map((month) =>
     createMonthEntry(month, localization, {
       color: HOURS_COLOR,

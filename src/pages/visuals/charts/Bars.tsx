@@ -24,6 +24,8 @@ const MAX_BAR_HEIGHT = 88;
 const MIN_BAR_HEIGHT = 3;
 const MAX_BAR_WIDTH = 56;
 const BAR_WIDTH_RATIO = 0.7;
+/** BarChart animates each bar on the JavaScript thread, which drops frames with more bars. */
+const MAX_ANIMATED_BAR_COUNT = 6;
 const LABEL_PROPS = {
   variant: 'small',
   align: 'center',
@@ -77,7 +79,7 @@ export function Bars({ entries, width, isNumbered, hasTopLabels }: BarsProps): R
         xAxisLabelsHeight={0}
         disablePress
         disableScroll
-        isAnimated={!isMotionReduced}
+        isAnimated={!isMotionReduced && entries.length <= MAX_ANIMATED_BAR_COUNT}
         animationDuration={TIMING.duration}
       />
       {/* The library's axis labels have a fixed height, which clips a second line or large text. */}
