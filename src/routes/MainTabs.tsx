@@ -5,12 +5,14 @@ import { TodayScreen } from '../pages/day/TodayScreen';
 import { MonthScreen } from '../pages/month/MonthScreen';
 import { PreviewScreen } from '../pages/preview/PreviewScreen';
 import { ReceiptsScreen } from '../pages/receipts/ReceiptsScreen';
+import { useReminderTaps } from '../pages/reminders/useReminderTaps';
 import { SettingsScreen } from '../pages/settings/SettingsScreen';
 import { FloatingTabBar } from './tabBar/FloatingTabBar';
 
 const Tabs = createBottomTabNavigator<TabParamList>();
 
 export function MainTabs(): ReactNode {
+  useReminderTaps();
   return (
     <Tabs.Navigator
       screenOptions={{ headerShown: false }}

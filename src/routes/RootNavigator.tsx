@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useAppSelector } from '../hooks/useAppStore';
 import { DayScreen } from '../pages/day/DayScreen';
 import { OnboardingScreen } from '../pages/onboarding/OnboardingScreen';
+import { RemindersScreen } from '../pages/reminders/RemindersScreen';
 import { UncheckedDaysScreen } from '../pages/uncheckedDays/UncheckedDaysScreen';
 import { UsualWeekScreen } from '../pages/usualWeek/UsualWeekScreen';
 import { selectPreferences } from '../redux/selectors';
@@ -27,6 +28,7 @@ export function RootNavigator(): ReactNode {
         <RootStack.Screen name="Day" component={DayScreen} />
         <RootStack.Screen name="UncheckedDays" component={UncheckedDaysScreen} />
         <RootStack.Screen name="UsualWeek" component={UsualWeekScreen} />
+        <RootStack.Screen name="Reminders" component={RemindersScreen} />
         {RECEIPT_ROUTES}
         {REPORT_ROUTES}
         {SETTINGS_ROUTES}

@@ -1,6 +1,7 @@
 import type { BackgroundTask } from './BackgroundTask';
 import type { ServiceContext } from './ServiceContext';
 import { createRecognitionQueue } from './receipts/createRecognitionQueue';
+import { createReminderScheduler } from './reminders/createReminderScheduler';
 import type { SyncScheduler } from './sync/SyncScheduler';
 import { createSyncScheduler } from './sync/createSyncScheduler';
 import { createWatchLink } from './watch/createWatchLink';
@@ -17,6 +18,7 @@ export function createAppServices(context: ServiceContext): AppServices {
     createRecognitionQueue(context),
     syncScheduler,
     createWatchLink(context),
+    createReminderScheduler(context),
   ];
   return { ...context, syncScheduler, backgroundTasks };
 }
