@@ -9,6 +9,7 @@ import {
 import Trash from 'iconsax-react-nativejs/dist/cjs/Trash';
 import type { ReactNode } from 'react';
 import { Keyboard } from 'react-native';
+import Toast from 'react-native-toast-message';
 import { useDiscardConfirmation } from '../../hooks/useDiscardConfirmation';
 import { useLocalization } from '../../hooks/useLocalization';
 import { useToast } from '../../hooks/useToast';
@@ -51,6 +52,8 @@ export function FormScreen<Values extends FormikValues>({
   }
 
   async function handleSave(): Promise<void> {
+    // The error toast of an earlier attempt would cover a dialog that onSave opens.
+    Toast.hide();
     const errors = await form.validateForm();
     if (Object.keys(errors).length > 0) {
       // The invalid field can be scrolled out of view or covered by the keyboard.

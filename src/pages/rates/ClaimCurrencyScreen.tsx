@@ -5,6 +5,7 @@ import { BackHeader } from '../../components/screen/BackHeader';
 import { useDialogs } from '../../hooks/useDialogs';
 import { useDiscardConfirmation } from '../../hooks/useDiscardConfirmation';
 import { useLocalization } from '../../hooks/useLocalization';
+import { useToast } from '../../hooks/useToast';
 import type { ScreenProps } from '../../navigation/RootParamList';
 import { useRateEditor } from './useRateEditor';
 
@@ -14,6 +15,7 @@ export function ClaimCurrencyScreen({
 }: ScreenProps<'ClaimCurrency'>): ReactNode {
   const { t } = useLocalization();
   const { confirmAction } = useDialogs();
+  const showToast = useToast();
   const { period, subtitle, rangeDialog, saveRates } = useRateEditor(route.params);
   const [currency, setCurrency] = useState(period.currency);
   const isChanged = currency !== period.currency;
@@ -32,6 +34,7 @@ export function ClaimCurrencyScreen({
     if (!(await saveRates({ currency }))) {
       return;
     }
+    showToast({ kind: 'success', message: t('settings.form.saved') });
     allowRemoval();
     const hasAmounts = period.dailyAllowance > 0 || period.mileageTiers.length > 0;
     if (isChanged && hasAmounts && (await offerRateCheck())) {

@@ -12,6 +12,7 @@ import { ListRow } from '../../components/ListRow';
 import { Row } from '../../components/Stack';
 import { isMonthInRange, type MonthRange } from '../../domain/rates/MonthRange';
 import { FIRST_PERIOD_START_MONTH, type RatePeriod } from '../../domain/rates/RatePeriod';
+import { useCatalog } from '../../hooks/useCatalog';
 import { useDialogs } from '../../hooks/useDialogs';
 import { useLocalization } from '../../hooks/useLocalization';
 import { useService } from '../../hooks/useService';
@@ -34,8 +35,8 @@ export function RatePeriodCard({ period, range }: RatePeriodCardProps): ReactNod
   const isCurrent = isMonthInRange(useCurrentMonth(), range);
   const { startMonth, currency } = period;
   const title = describeMonthRange(range, localization);
-  const percentages = [period.pctBooks, period.pctReadingCourses, period.pctEquipment].map(
-    formatPercentage,
+  const percentages = useCatalog().categories.flatMap(({ percentageField }) =>
+    percentageField ? [formatPercentage(period[percentageField])] : [],
   );
   const mileageRates = period.mileageTiers.map((tier) => formatRate(tier.ratePerKm, currency));
 

@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 import { object } from 'yup';
-import { Card } from '../../components/Card';
 import { Section } from '../../components/Section';
 import { FormNumberField } from '../../components/form/FormNumberField';
 import { FormScreen } from '../../components/form/FormScreen';
@@ -48,27 +47,23 @@ export function ReimbursementScreen({ route }: ScreenProps<'Reimbursement'>): Re
       }
     >
       <Section footnote={t('rates.reimbursement.allowanceHint')}>
-        <Card>
-          <FormNumberField
-            name="dailyAllowance"
-            label={t('rates.reimbursement.allowance')}
-            placeholder={formatPlainAmount(0)}
-            unit={getCurrencySymbol(locale, period.currency)}
-          />
-        </Card>
+        <FormNumberField
+          name="dailyAllowance"
+          label={t('rates.reimbursement.allowance')}
+          placeholder={formatPlainAmount(0)}
+          unit={getCurrencySymbol(locale, period.currency)}
+        />
       </Section>
       <Section
         title={t('rates.reimbursement.percentages')}
         footnote={t('rates.reimbursement.percentagesHint')}
       >
-        <Card>
-          {categories.map(
-            ({ id, name, percentageField }) =>
-              percentageField && (
-                <FormNumberField key={id} name={percentageField} label={name} unit="%" />
-              ),
-          )}
-        </Card>
+        {categories.map(
+          ({ id, name, percentageField }) =>
+            percentageField && (
+              <FormNumberField key={id} name={percentageField} label={name} unit="%" />
+            ),
+        )}
       </Section>
       {rangeDialog}
     </FormScreen>

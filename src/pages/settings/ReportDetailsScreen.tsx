@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 import { object } from 'yup';
-import { Card } from '../../components/Card';
 import { Section } from '../../components/Section';
 import { FormScreen } from '../../components/form/FormScreen';
 import { FormTextField } from '../../components/form/FormTextField';
@@ -26,26 +25,24 @@ export function ReportDetailsScreen(): ReactNode {
       onSave={async (values) => (await saveDetails(values)).isSuccess}
     >
       <Section footnote={t('settings.reportDetails.hint')}>
-        <Card>
-          <FormTextField
-            name="name"
-            label={t('settings.reportDetails.name')}
-            placeholder={t('settings.reportDetails.namePlaceholder')}
-            autoCapitalize="words"
-            autoComplete="name"
-          />
-          <FormTextField
-            name="organisation"
-            label={t('settings.reportDetails.organisation')}
-            placeholder={t('settings.reportDetails.organisationPlaceholder')}
-          />
-          <FormTextField
-            name="vehicle"
-            label={t('settings.reportDetails.vehicle')}
-            placeholder={t('settings.reportDetails.vehiclePlaceholder')}
-            autoCorrect={false}
-          />
-        </Card>
+        <FormTextField
+          name="name"
+          label={t('settings.reportDetails.name')}
+          placeholder={t('settings.reportDetails.namePlaceholder')}
+          autoCapitalize="words"
+          autoComplete="name"
+        />
+        <FormTextField
+          name="organisation"
+          label={t('settings.reportDetails.organisation')}
+          placeholder={t('settings.reportDetails.organisationPlaceholder')}
+        />
+        <FormTextField
+          name="vehicle"
+          label={t('settings.reportDetails.vehicle')}
+          placeholder={t('settings.reportDetails.vehiclePlaceholder')}
+          autoCorrect={false}
+        />
       </Section>
     </FormScreen>
   );

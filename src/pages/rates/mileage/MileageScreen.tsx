@@ -1,10 +1,7 @@
-import ArrowLeft2 from 'iconsax-react-nativejs/dist/cjs/ArrowLeft2';
-import ArrowRight2 from 'iconsax-react-nativejs/dist/cjs/ArrowRight2';
 import Flag from 'iconsax-react-nativejs/dist/cjs/Flag';
 import { useState, type ReactNode } from 'react';
 import { Button } from '../../../components/Button';
 import { ListCard } from '../../../components/Card';
-import { IconButton } from '../../../components/IconButton';
 import { ListRow } from '../../../components/ListRow';
 import { LoadingState } from '../../../components/LoadingState';
 import { BackHeader } from '../../../components/screen/BackHeader';
@@ -46,20 +43,7 @@ export function MileageScreen({ navigation }: ScreenProps<'Mileage'>): ReactNode
 
   return (
     <Screen
-      header={
-        <BackHeader title={t('rates.mileage.title')} subtitle={String(year)}>
-          <IconButton
-            icon={ArrowLeft2}
-            label={t('rates.mileage.previousYear')}
-            onPress={() => setYear(year - 1)}
-          />
-          <IconButton
-            icon={ArrowRight2}
-            label={t('rates.mileage.nextYear')}
-            onPress={() => setYear(year + 1)}
-          />
-        </BackHeader>
-      }
+      header={<BackHeader title={t('rates.mileage.title')} />}
       footer={
         <Button
           label={t(tiers.length > 0 ? 'rates.mileage.editRates' : 'rates.mileage.setRates')}
@@ -72,7 +56,13 @@ export function MileageScreen({ navigation }: ScreenProps<'Mileage'>): ReactNode
     >
       {summary ? (
         <>
-          <YearCounterCard counterKm={summary.counterKm} tiers={tiers} currency={currency} />
+          <YearCounterCard
+            year={year}
+            counterKm={summary.counterKm}
+            tiers={tiers}
+            currency={currency}
+            onChangeYear={setYear}
+          />
           <ListCard>
             <ListRow
               icon={Flag}

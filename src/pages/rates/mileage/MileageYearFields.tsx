@@ -47,24 +47,20 @@ export function MileageYearFields({ summary }: { summary: YearSummary }): ReactN
         />
       )}
       <Section title={t('rates.start.distanceQuestion')} footnote={t('rates.start.distanceHint')}>
-        <Card>
-          <FormNumberField
-            name="startingKm"
-            label={t('rates.start.distance')}
-            placeholder={formatPlainNumber(0)}
-            unit={t('common.units.kmSymbol')}
-          />
-        </Card>
+        <FormNumberField
+          name="startingKm"
+          label={t('rates.start.distance')}
+          placeholder={formatPlainNumber(0)}
+          unit={t('common.units.kmSymbol')}
+        />
       </Section>
       <Section title={t('rates.start.amountQuestion')} footnote={t('rates.start.amountHint')}>
-        <Card>
-          <FormNumberField
-            name="startingReimbursed"
-            label={t('rates.start.amount')}
-            placeholder={t('settings.form.optional')}
-            unit={getCurrencySymbol(locale, currency)}
-          />
-        </Card>
+        <FormNumberField
+          name="startingReimbursed"
+          label={t('rates.start.amount')}
+          placeholder={t('settings.form.optional')}
+          unit={getCurrencySymbol(locale, currency)}
+        />
       </Section>
     </>
   );

@@ -4,6 +4,7 @@ import { Banner } from '../../../components/Banner';
 import { ListCard } from '../../../components/Card';
 import { DividedList } from '../../../components/DividedList';
 import { ListRow } from '../../../components/ListRow';
+import { Column } from '../../../components/Stack';
 import { SwitchRow } from '../../../components/SwitchRow';
 import { Sheet } from '../../../components/overlay/Sheet';
 import type { MileageTier } from '../../../domain/mileage/MileageTier';
@@ -86,23 +87,25 @@ export function PresetPicker({ currency, onSelect }: PresetPickerProps): ReactNo
         />
       </ListCard>
       <Sheet isOpen={isOpen} title={t('rates.presets.title')} onClose={() => setIsOpen(false)}>
-        <Banner title={t('rates.presets.checkTitle')} message={t('rates.presets.checkMessage')} />
-        <DividedList>
-          <SwitchRow
-            title={t('rates.presets.electric')}
-            subtitle={t('rates.presets.electricHint')}
-            isOn={isElectric}
-            onChange={setIsElectric}
-          />
-          {MILEAGE_PRESETS.map((preset) => (
-            <ListRow
-              key={preset.id}
-              title={getPresetName(preset, localization)}
-              subtitle={describePreset(preset)}
-              onPress={() => selectPreset(preset)}
+        <Column gap={6}>
+          <Banner title={t('rates.presets.checkTitle')} message={t('rates.presets.checkMessage')} />
+          <DividedList>
+            <SwitchRow
+              title={t('rates.presets.electric')}
+              subtitle={t('rates.presets.electricHint')}
+              isOn={isElectric}
+              onChange={setIsElectric}
             />
-          ))}
-        </DividedList>
+            {MILEAGE_PRESETS.map((preset) => (
+              <ListRow
+                key={preset.id}
+                title={getPresetName(preset, localization)}
+                subtitle={describePreset(preset)}
+                onPress={() => selectPreset(preset)}
+              />
+            ))}
+          </DividedList>
+        </Column>
       </Sheet>
     </>
   );
