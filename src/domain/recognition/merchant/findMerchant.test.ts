@@ -42,6 +42,10 @@ describe('findMerchant', () => {
     expect(findMerchantInText(`${name} | 4 Mill Road`)).toBe(expected);
   });
 
+  it('prefers the name to the kinds of business under it', () => {
+    expect(findMerchantInText('LE PHARE | CAFÉ BRASSERIE | 4 rue du Port')).toBe('Le Phare');
+  });
+
   it('removes the branch when the web address shows the brand', () => {
     expect(findMerchantInText('VERTIGO GARE DU NORD | www.vertigo.fr')).toBe('Vertigo');
   });

@@ -1,8 +1,19 @@
 import { CARD, CASH, CHANGE, SUBTOTAL, TAX, TOTAL } from '../amount/amountKeywords';
+import { BUSINESS_PATTERNS } from '../category/categoryKeywords';
 import { BANK, BOILERPLATE, CONTACT, GENERIC_NAME } from './merchantKeywords';
 
 const MAX_MERCHANT_LENGTH = 60;
-const LABEL_PATTERNS = [GENERIC_NAME, CONTACT, SUBTOTAL, TAX, TOTAL, CASH, CARD, CHANGE];
+const LABEL_PATTERNS = [
+  GENERIC_NAME,
+  CONTACT,
+  SUBTOTAL,
+  TAX,
+  TOTAL,
+  CASH,
+  CARD,
+  CHANGE,
+  ...BUSINESS_PATTERNS.map(([, pattern]) => pattern),
+].map((pattern) => new RegExp(pattern, 'g'));
 const TWO_LETTERS = /[A-ZА-Я][&.]?[A-ZА-Я]/;
 const WORD = /[A-ZА-Я]{3}/;
 /** A price, date, time, labelled value, e-mail address or identifier. */
@@ -11,7 +22,7 @@ const SENTENCE_END = / (?!CO\.|BROS\.|CIE\.)[A-ZА-Я]{2,}\.$/;
 const REPEATED_LETTER = /([A-ZА-Я])\1{3}/;
 const PRONOUN = /^(?:US|OUR|UNS|NOUS|VOUS)\b/;
 
-/** Returns whether `foldedName` has no word besides keywords, as in `SALES TAX` or `STORE NO`. */
+/** Returns whether `foldedName` has no word besides keywords, as in `SALES TAX` or `CAFE BAR`. */
 export function isLabel(foldedName: string): boolean {
   const remainder = LABEL_PATTERNS.reduce((text, pattern) => text.replace(pattern, ''), foldedName);
   return remainder !== foldedName && !WORD.test(remainder);

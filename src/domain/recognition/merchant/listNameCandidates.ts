@@ -6,6 +6,7 @@ import { isLabel, isPlausibleName } from './isPlausibleName';
 
 export interface NameCandidate extends ExtractedName {
   foldedName: string;
+  isOnFirstLine: boolean;
   /** Whether the name is near the top and precedes the first address or contact line. */
   isInHeader: boolean;
   /** Whether the next line is an address or a contact line. */
@@ -15,6 +16,7 @@ export interface NameCandidate extends ExtractedName {
 const MAX_HEADER_LINE_COUNT = 8;
 const SEARCHED_LINE_COUNT = 12;
 const BARE_PRICE = /^\W?\d+[.,]\d\d(?: \S{1,3})?$/;
+const HEADING_OR_SLOGAN_END = /:$|!\W*$/;
 const CARD_SLIP_DATE = /^LE \d\d\/\d\d/;
 
 function isDetailsLine(kind: LineKind | undefined): boolean {
@@ -29,33 +31,44 @@ function findCardSlipNameIndex(lines: ReceiptLine[]): number {
   return lines.findIndex((_, index) => CARD_SLIP_DATE.test(lines[index - 1]?.foldedText ?? ''));
 }
 
-/** Returns the plausible names near the top, above an address, or declared anywhere. */
+/** Matches a line near the top or above an address that is neither an item nor a heading. */
+function isNamePosition(index: number, lines: ReceiptLine[], kinds: LineKind[]): boolean {
+  const isItem = index > 0 && BARE_PRICE.test(lines[index + 1]?.text ?? '');
+  return (
+    kinds[index] === 'text' &&
+    !HEADING_OR_SLOGAN_END.test(lines[index]?.text ?? '') &&
+    ((index < SEARCHED_LINE_COUNT && !isItem) || isDetailsLine(kinds[index + 1]))
+  );
+}
+
+function isPlausibleCandidate(candidate: NameCandidate): boolean {
+  // A keyword alone is a name on the first line above an address, as at a Total filling station.
+  const isKeywordAllowed = candidate.isOnFirstLine && candidate.isAboveDetails;
+  return (
+    isPlausibleName(candidate.foldedName, candidate.isDeclared) &&
+    (isKeywordAllowed || !isLabel(candidate.foldedName))
+  );
+}
+
+/** Returns the plausible names that stand where names do, or that are declared anywhere. */
 export function listNameCandidates(lines: ReceiptLine[], kinds: LineKind[]): NameCandidate[] {
   const detailsIndex = kinds.findIndex((kind, index) => index > 0 && isDetailsLine(kind));
   const lastHeaderIndex = detailsIndex < 0 ? lines.length : detailsIndex;
   const cardSlipNameIndex = findCardSlipNameIndex(lines);
   return lines.flatMap(({ text }, index) => {
-    const kind = kinds[index];
-    if (index < cardSlipNameIndex || kind === 'price' || kind === 'recipient') {
+    if (index < cardSlipNameIndex || kinds[index] === 'price' || kinds[index] === 'recipient') {
       return [];
     }
-    const { name, isDeclared: isMarked } = extractName(text);
-    const isDeclared = isMarked || index === cardSlipNameIndex;
-    const isAboveDetails = isDetailsLine(kinds[index + 1]);
-    const isItem = BARE_PRICE.test(lines[index + 1]?.text ?? '') && index > 0;
-    const isWellPlaced = (index < SEARCHED_LINE_COUNT && !isItem) || isAboveDetails;
-    if (!isDeclared && (!isWellPlaced || kind !== 'text' || text.endsWith(':'))) {
-      return [];
-    }
-    const foldedName = foldText(name);
-    // A label word on the first line is the merchant's name, as at a Total filling station.
-    if (
-      !isPlausibleName(foldedName, isDeclared) ||
-      (isLabel(foldedName) && !(index === 0 && isAboveDetails))
-    ) {
-      return [];
-    }
-    const isInHeader = index < MAX_HEADER_LINE_COUNT && index <= lastHeaderIndex;
-    return [{ name, foldedName, isDeclared, isInHeader, isAboveDetails }];
+    const extractedName = extractName(text);
+    const candidate = {
+      name: extractedName.name,
+      foldedName: foldText(extractedName.name),
+      isDeclared: extractedName.isDeclared || index === cardSlipNameIndex,
+      isOnFirstLine: index === 0,
+      isInHeader: index < MAX_HEADER_LINE_COUNT && index <= lastHeaderIndex,
+      isAboveDetails: isDetailsLine(kinds[index + 1]),
+    };
+    const isEligible = candidate.isDeclared || isNamePosition(index, lines, kinds);
+    return isEligible && isPlausibleCandidate(candidate) ? [candidate] : [];
   });
 }

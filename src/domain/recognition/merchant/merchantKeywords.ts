@@ -64,7 +64,7 @@ export const CONTACT = createKeywordPattern({
 export const STREET = createKeywordPattern({
   common: 'avenue, av, boulevard, blvd, plaza, jalan, jln',
   en: 'street, st, road, rd, ave, drive, dr, lane, hwy, highway, pkwy, suite, floor, unit, lot',
-  fr: 'rue, bd, route, rte, place, chemin, allée, quai, cours, zac, zi, za, cedex, bp',
+  fr: 'rue, bd, route, rte, place, chemin, allée, quai, cours, zac, zi, za, cedex, bp, cc, centre commercial',
   de: 'straße, str, platz, weg, gasse',
   es: 'calle, avda, avenida, paseo, ctra, carrer',
   pt: 'rua, estrada, praça, largo, rodovia',
@@ -76,7 +76,7 @@ export const STREET = createKeywordPattern({
 
 /** Words that can be part of a name, but are no name on their own. */
 export const GENERIC_NAME = createKeywordPattern({
-  common: 'eur, euro, restaurant, restaurante, ticket, original, terminal',
+  common: 'eur, euro, ticket, original, terminal',
   en: 'store, shop, supermarket, order, table, sale, copy, date, time, item, page',
   fr: 'magasin, supermarché, vente, accueil',
   de: 'filiale, supermarkt, kasse, seite',

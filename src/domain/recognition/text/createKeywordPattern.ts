@@ -32,7 +32,6 @@ const LATIN_MISREADINGS: Record<string, string> = {
   L: '[LI1]',
   O: '[O0]',
   S: '[S5]',
-  T: '[TI]',
 };
 /** Approximations of a shorter Cyrillic keyword would match ordinary Latin words. */
 const MIN_APPROXIMATED_LENGTH = 3;
