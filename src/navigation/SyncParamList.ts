@@ -1,4 +1,5 @@
 export type SyncParamList = {
   Sync: undefined;
+  AddDevice: undefined;
   JoinSync: undefined;
 };

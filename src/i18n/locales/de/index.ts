@@ -12,6 +12,7 @@ import receipts from './receipts.json';
 import reminders from './reminders.json';
 import settings from './settings.json';
 import sync from './sync.json';
+import syncScreens from './syncScreens.json';
 import visuals from './visuals.json';
 import watch from './watch.json';
 
@@ -29,6 +30,7 @@ export const de = {
   catalog,
   rates,
   sync,
+  syncScreens,
   backup,
   reminders,
   watch,

@@ -1,0 +1,68 @@
+import CloudChange from 'iconsax-react-nativejs/dist/cjs/CloudChange';
+import Driver from 'iconsax-react-nativejs/dist/cjs/Driver';
+import { useState, type ReactNode } from 'react';
+import { ListCard } from '../../components/Card';
+import { ListRow } from '../../components/ListRow';
+import { SwitchRow } from '../../components/SwitchRow';
+import { useLocalization } from '../../hooks/useLocalization';
+import { useService } from '../../hooks/useService';
+import {
+  changeServerUrl,
+  disableSync,
+  enableSync,
+  type SyncSettings,
+} from '../../services/sync/syncSettings';
+import { ServerAddressDialog } from './ServerAddressDialog';
+
+export function ConnectionCard({ settings }: { settings: SyncSettings }): ReactNode {
+  const { t } = useLocalization();
+  const turnSyncOn = useService(enableSync);
+  const turnSyncOff = useService(disableSync);
+  const saveServerUrl = useService(changeServerUrl);
+  const [dialogPurpose, setDialogPurpose] = useState<'enable' | 'change' | null>(null);
+
+  async function handleToggle(isOn: boolean): Promise<void> {
+    if (!isOn) {
+      await turnSyncOff();
+    } else if (settings.serverUrl) {
+      await turnSyncOn();
+    } else {
+      setDialogPurpose('enable');
+    }
+  }
+
+  async function handleAddress(serverUrl: string): Promise<void> {
+    const applyAddress = dialogPurpose === 'enable' ? turnSyncOn : saveServerUrl;
+    if ((await applyAddress(serverUrl)).isSuccess) {
+      setDialogPurpose(null);
+    }
+  }
+
+  return (
+    <>
+      <ListCard>
+        <SwitchRow
+          icon={CloudChange}
+          tone="recovery"
+          title={t('syncScreens.toggle')}
+          isOn={settings.isEnabled}
+          onChange={handleToggle}
+        />
+        <ListRow
+          icon={Driver}
+          tone="recovery"
+          title={t('syncScreens.serverAddress')}
+          subtitle={settings.serverUrl || t('syncScreens.noAddress')}
+          onPress={() => setDialogPurpose('change')}
+        />
+      </ListCard>
+      {dialogPurpose && (
+        <ServerAddressDialog
+          initialUrl={settings.serverUrl}
+          onSubmit={handleAddress}
+          onClose={() => setDialogPurpose(null)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,35 @@
+import Devices from 'iconsax-react-nativejs/dist/cjs/Devices';
+import ScanBarcode from 'iconsax-react-nativejs/dist/cjs/ScanBarcode';
+import type { ReactNode } from 'react';
+import { ListCard } from '../../components/Card';
+import { ListRow } from '../../components/ListRow';
+import { Section } from '../../components/Section';
+import { useLocalization } from '../../hooks/useLocalization';
+import { useAppNavigation } from '../../navigation/useAppNavigation';
+
+export function DevicesSection({ isEnabled }: { isEnabled: boolean }): ReactNode {
+  const { t } = useLocalization();
+  const navigation = useAppNavigation();
+  return (
+    <Section title={t('syncScreens.devices')}>
+      <ListCard>
+        {isEnabled && (
+          <ListRow
+            icon={Devices}
+            tone="leave"
+            title={t('syncScreens.addDevice.title')}
+            subtitle={t('syncScreens.addDevice.hint')}
+            onPress={() => navigation.navigate('AddDevice')}
+          />
+        )}
+        <ListRow
+          icon={ScanBarcode}
+          tone="leave"
+          title={t('onboarding.returning.join')}
+          subtitle={t('onboarding.returning.joinHint')}
+          onPress={() => navigation.navigate('JoinSync')}
+        />
+      </ListCard>
+    </Section>
+  );
+}

@@ -1,0 +1,41 @@
+import Refresh from 'iconsax-react-nativejs/dist/cjs/Refresh';
+import type { ReactNode } from 'react';
+import { Button } from '../../components/Button';
+import { BackHeader } from '../../components/screen/BackHeader';
+import { Screen } from '../../components/screen/Screen';
+import { useLocalization } from '../../hooks/useLocalization';
+import { getQueryData } from '../../redux/getQueryData';
+import { useSyncSettingsQuery } from '../../redux/queries/syncQueries';
+import { ConnectionCard } from './ConnectionCard';
+import { DevicesSection } from './DevicesSection';
+import { EraseServerCopyCard } from './EraseServerCopyCard';
+import { SyncStatusCard } from './SyncStatusCard';
+import { useSyncScheduler } from './useSyncStatus';
+
+export function SyncScreen(): ReactNode {
+  const { t } = useLocalization();
+  const { requestSync } = useSyncScheduler();
+  const query = useSyncSettingsQuery();
+  const settings = getQueryData(query);
+  const syncButton = (
+    <Button
+      label={t('syncScreens.syncNow')}
+      icon={Refresh}
+      variant="primary"
+      hasSpinner
+      onPress={requestSync}
+    />
+  );
+  return (
+    <Screen
+      header={<BackHeader title={t('syncScreens.title')} />}
+      footer={settings?.isEnabled && syncButton}
+    >
+      <SyncStatusCard />
+      {settings && <ConnectionCard settings={settings} />}
+      {settings && <DevicesSection isEnabled={settings.isEnabled} />}
+      {/* The key is in secure storage, whose changes reload no query. */}
+      {settings?.canEraseServerCopy && <EraseServerCopyCard onErased={query.refetch} />}
+    </Screen>
+  );
+}

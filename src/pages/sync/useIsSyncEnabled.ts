@@ -1,0 +1,5 @@
+import { useSyncStatus } from './useSyncStatus';
+
+export function useIsSyncEnabled(): boolean {
+  return useSyncStatus().state !== 'off';
+}
