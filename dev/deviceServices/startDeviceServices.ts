@@ -19,7 +19,7 @@ export async function startDeviceServices(ports: Ports): Promise<FastifyInstance
   // Any site can post text/plain without a CORS preflight.
   server.removeContentTypeParser('text/plain');
   server.addContentTypeParser(
-    'application/octet-stream',
+    ['application/octet-stream', 'image/jpeg'],
     { parseAs: 'buffer' },
     (_request, body, done) => done(null, body),
   );

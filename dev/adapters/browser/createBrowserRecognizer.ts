@@ -3,19 +3,24 @@ import type { Recognizer } from '../../../src/infrastructure/device/recognizer/R
 import { callDeviceService } from './callDeviceService';
 import { createBlob } from './createBlob';
 import { decodeQrCode } from './decodeQrCode';
+import { normalizeIllumination } from './normalizeIllumination';
+
+async function readLines(servicePath: string, file: Blob): Promise<string[]> {
+  const response = await callDeviceService(servicePath, file);
+  return (await response.text()).split('\n').filter((line) => line.trim() !== '');
+}
 
 export function createBrowserRecognizer(fileStorage: FileStorage): Recognizer {
-  async function readLines(servicePath: string, uri: string): Promise<string[]> {
-    const file = createBlob(await fileStorage.readBytes(uri));
-    const response = await callDeviceService(servicePath, file);
-    return (await response.text()).split('\n').filter((line) => line.trim() !== '');
+  async function readBlob(uri: string): Promise<Blob> {
+    return createBlob(await fileStorage.readBytes(uri));
   }
 
   return {
-    readImageText: (imageUri) => readLines('/image-text', imageUri),
-    readPdfText: (pdfUri) => readLines('/pdf-text', pdfUri),
+    readImageText: async (imageUri) =>
+      readLines('/image-text', await normalizeIllumination(await readBlob(imageUri))),
+    readPdfText: async (pdfUri) => readLines('/pdf-text', await readBlob(pdfUri)),
     async readQrCodes(imageUri) {
-      const text = await decodeQrCode(createBlob(await fileStorage.readBytes(imageUri)));
+      const text = await decodeQrCode(await readBlob(imageUri));
       return text ? [text] : [];
     },
   };
