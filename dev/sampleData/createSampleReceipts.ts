@@ -1,8 +1,8 @@
 import { bytesToHex } from '@noble/hashes/utils.js';
 import { shiftDate, type IsoDate } from '../../src/domain/calendar/IsoDate';
 import { getFirstDate, getMonth, type IsoMonth } from '../../src/domain/calendar/IsoMonth';
-import { findById } from '../../src/domain/catalog/Catalog';
 import type { Receipt } from '../../src/domain/receipt/Receipt';
+import { suggestClaimedAmount } from '../../src/domain/receipt/claimedAmount';
 import { DEFAULT_CATEGORIES } from '../../src/domain/records/defaultRecords';
 import { RECEIPTS_DIRECTORY } from '../../src/domain/records/storedFilePaths';
 import type { DeviceAdapters } from '../../src/infrastructure/device/DeviceAdapters';
@@ -14,6 +14,8 @@ import {
   UNREVIEWED_PURCHASE,
   type Purchase,
 } from './samplePurchases';
+
+const CLAIM_RULES = { categories: DEFAULT_CATEGORIES, ratePeriod: RATE_PERIOD };
 
 async function createConfirmedReceipt(
   { cryptography, fileStorage }: DeviceAdapters,
@@ -27,8 +29,7 @@ async function createConfirmedReceipt(
 
   const { name: merchant, categoryId } = purchase.shop;
   const invoiceAmount = calculatePurchaseTotal(purchase);
-  const percentageField = findById(DEFAULT_CATEGORIES, categoryId)?.percentageField;
-  const percentage = percentageField ? RATE_PERIOD[percentageField] : 100;
+  const invoice = { invoiceAmount, invoiceCurrency: RATE_PERIOD.currency, categoryId };
   return {
     id,
     month: getMonth(date),
@@ -36,11 +37,9 @@ async function createConfirmedReceipt(
     fileHash: bytesToHex(await cryptography.calculateSha256(imageBytes)),
     merchant,
     date,
-    invoiceAmount,
-    invoiceCurrency: RATE_PERIOD.currency,
-    claimedAmount: Math.round((invoiceAmount * percentage) / 100),
+    ...invoice,
+    claimedAmount: suggestClaimedAmount(invoice, CLAIM_RULES),
     claimCurrency: RATE_PERIOD.currency,
-    categoryId,
     status: 'confirmed',
     suggested: {
       merchant,

@@ -1,8 +1,8 @@
 // Dimensions are in pixels.
-const PAPER_WIDTH = 700;
-const PAPER_PADDING = 48;
+const PAPER_WIDTH = 620;
+const PAPER_PADDING = 44;
 const BACKGROUND_MARGIN = 90;
-const LINE_HEIGHT = 46;
+const LINE_HEIGHT = 52;
 const TOOTH_SIZE = 10;
 const TEXT_WIDTH = PAPER_WIDTH - 2 * PAPER_PADDING;
 const TILT_RADIANS = -0.008;
@@ -55,7 +55,7 @@ function drawText(context: CanvasRenderingContext2D, line: string, y: number): v
     return;
   }
   context.textAlign = 'left';
-  context.fillText(label, PAPER_PADDING, y);
+  context.fillText(label, PAPER_PADDING, y, TEXT_WIDTH - context.measureText(` ${value}`).width);
   context.textAlign = 'right';
   context.fillText(value, PAPER_PADDING + TEXT_WIDTH, y);
 }

@@ -1,3 +1,4 @@
+import { createNodeCryptography } from '../support/adapters/createNodeCryptography';
 import { openApp, restartApp } from './support/phoneActions';
 import { expect, test } from './support/test';
 
@@ -68,4 +69,18 @@ test('a closed database file can be opened again', async ({ page }) => {
   });
 
   expect(rows).toEqual([['01FF']]);
+});
+
+test('a message sealed by expo-crypto opens with node:crypto', async ({ page }) => {
+  await openApp(page);
+  const nodeCipher = await createNodeCryptography().createCipher(new Uint8Array(32).fill(7));
+
+  const sealedBytes = await page.evaluate(async () => {
+    const { cryptography } = window.mensioPreview.adapters;
+    const cipher = await cryptography.createCipher(new Uint8Array(32).fill(7));
+    return [...(await cipher.encryptBytes(Uint8Array.of(1, 2, 3), Uint8Array.of(9)))];
+  });
+
+  const plaintext = await nodeCipher.decryptBytes(Uint8Array.from(sealedBytes), Uint8Array.of(9));
+  expect([...plaintext]).toEqual([1, 2, 3]);
 });
