@@ -33,6 +33,14 @@ it('reports its health without a token', async () => {
   expect((await fetch(`${await startServer()}/health`)).status).toBe(200);
 });
 
+it('accepts a DELETE that has a JSON content type and no body', async () => {
+  const headers = { authorization: `Bearer ${'a'.repeat(64)}`, 'content-type': 'application/json' };
+
+  const response = await fetch(`${await startServer()}/sync`, { method: 'DELETE', headers });
+
+  expect(response.status).toBe(204);
+});
+
 it('responds with 429 past the rate limit', async () => {
   const client = createProtocolClient(await startServer({ rateLimitPerMinute: 1 }));
   await client.pullPage();

@@ -63,6 +63,8 @@ export function createServer(
     // The router's default limit of 100 characters is below the length of a valid media id.
     routerOptions: { maxParamLength: 1024 },
   });
+  // Otherwise a DELETE from a client that always sends a JSON content type fails to parse.
+  server.addHttpMethod('DELETE', { hasBody: false, overrideExisting: true });
   server.setErrorHandler(handleError);
   server.addHook('onClose', () => store.close());
   disableKeepAliveOnClose(server);
