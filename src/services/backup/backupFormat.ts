@@ -1,0 +1,42 @@
+import { hex } from '@scure/base';
+import type { RecordType } from '../../domain/records/RecordType';
+import type { Cryptography } from '../../infrastructure/device/cryptography/Cryptography';
+
+/** "MNSO" in ASCII, stored in the SQLite header. */
+export const BACKUP_APPLICATION_ID = 0x4d4e534f;
+
+export const CREATE_BACKUP_TABLES = `
+CREATE TABLE contents (sha256 TEXT PRIMARY KEY NOT NULL, content NOT NULL);
+CREATE TABLE manifest (sha256 TEXT NOT NULL);
+`;
+
+/** JSON text, or the bytes of a file. */
+export type BackupContent = string | Uint8Array;
+
+/** Refers to a JSON array of `VersionedRecord`s of one type. */
+export interface RecordPageEntry {
+  type: RecordType;
+  sha256: string;
+}
+
+export interface FileEntry {
+  /** Relative to the document directory. */
+  path: string;
+  byteCount: number;
+  sha256: string;
+}
+
+export interface BackupManifest {
+  /** Milliseconds since the epoch. */
+  createdAt: number;
+  recordPages: RecordPageEntry[];
+  files: FileEntry[];
+}
+
+export async function calculateChecksum(
+  cryptography: Cryptography,
+  content: BackupContent,
+): Promise<string> {
+  const bytes = typeof content === 'string' ? new TextEncoder().encode(content) : content;
+  return hex.encode(await cryptography.calculateSha256(bytes));
+}

@@ -1,0 +1,25 @@
+import { readDeviceSetting } from '../../infrastructure/database/deviceSettings';
+import { countRecords } from '../../infrastructure/database/repositories/dataRepository';
+import { listArchivedMonths } from '../../infrastructure/database/repositories/monthRepository';
+import type { ServiceContext } from '../ServiceContext';
+import { BACKUP_SETTING } from '../backup/shareBackup';
+
+export interface DataCounts {
+  dayCount: number;
+  receiptCount: number;
+  archiveCount: number;
+}
+
+export interface DataOverview extends DataCounts {
+  /** Milliseconds since the epoch, or `null` when this device has made no backup. */
+  lastBackupAt: number | null;
+}
+
+export function loadDataOverview({ database }: ServiceContext): Promise<DataOverview> {
+  return database.read(async (session) => ({
+    ...(await readDeviceSetting(session, BACKUP_SETTING)),
+    dayCount: await countRecords(session, 'dayEntry'),
+    receiptCount: await countRecords(session, 'receipt'),
+    archiveCount: (await listArchivedMonths(session)).length,
+  }));
+}
