@@ -37,6 +37,14 @@ describe('the list', () => {
     expect(screen.getAllByText('Needs review')).toHaveLength(2);
   });
 
+  it('opens Review from the totals card', async () => {
+    await renderReceiptsTab({ receipt: [createReceiptFixture({ status: 'needsReview' })] });
+
+    await pressButton(/1 to review/);
+
+    expect(await screen.findByText('1 of 1 to review')).toBeOnTheScreen();
+  });
+
   it('offers neither Import nor Scan in an archived month', async () => {
     await renderReceiptsTab({ monthArchive: [createMonthArchiveFixture()] });
 

@@ -4,6 +4,8 @@ import { Card } from '../../components/Card';
 import { ListRow } from '../../components/ListRow';
 import { useLocalization } from '../../hooks/useLocalization';
 import { useService } from '../../hooks/useService';
+import { getQueryData } from '../../redux/getQueryData';
+import { useSyncSettingsQuery } from '../../redux/queries/syncQueries';
 import { openReceiptPdf } from '../../services/receipts/openReceiptPdf';
 import { ReceiptThumbnail } from '../receipts/ReceiptThumbnail';
 import { useReceiptFile } from '../receipts/useReceiptFile';
@@ -15,16 +17,18 @@ export function ReceiptFileCard({ form }: { form: ReviewForm }): ReactNode {
   const { t } = useLocalization();
   const openPdf = useService(openReceiptPdf);
   const file = useReceiptFile(form.receipt.imagePath);
+  const isSyncEnabled = getQueryData(useSyncSettingsQuery())?.isEnabled;
 
   if (file.kind === 'photo' || file.kind === 'loading') {
     return <ReceiptPhotoCard form={form} source={file.kind === 'photo' ? file.source : null} />;
   }
+  const fileState = file.kind === 'missing' && isSyncEnabled ? 'downloading' : file.kind;
   return (
     <Card style={styles.card}>
       <ListRow
         leading={<ReceiptThumbnail imagePath={form.receipt.imagePath} />}
-        title={t(`receipts.file.${file.kind}Title`)}
-        subtitle={t(`receipts.file.${file.kind}Message`)}
+        title={t(`receipts.file.${fileState}Title`)}
+        subtitle={t(`receipts.file.${fileState}Message`)}
         onPress={file.kind === 'pdf' ? () => openPdf(file.imagePath) : undefined}
       />
     </Card>

@@ -43,7 +43,7 @@ export function ReceiptPhotoCard({ form, source }: ReceiptPhotoCardProps): React
         </>
       )}
       {form.isRecognizing && <RecognitionOverlay />}
-      <Column gap={8} style={styles.buttons}>
+      <Column gap={0} style={styles.buttons}>
         <RotateButton receipt={form.receipt} />
         <IconButton icon={Maximize4} label={t('receipts.file.enlarge')} onPress={openViewer} />
       </Column>
@@ -60,5 +60,12 @@ const useStyles = createStylesHook((colors) => ({
     backgroundColor: colors.outline,
   },
   backdrop: { opacity: 0.5 },
-  buttons: { position: 'absolute', right: SPACING.gap, bottom: SPACING.gap },
+  buttons: {
+    position: 'absolute',
+    right: SPACING.gap,
+    bottom: SPACING.gap,
+    borderRadius: RADIUS.round,
+    backgroundColor: colors.card,
+    boxShadow: '0 1px 8px rgba(20, 14, 8, 0.3)',
+  },
 }));

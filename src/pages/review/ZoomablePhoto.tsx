@@ -11,7 +11,7 @@ interface ZoomablePhotoProps {
   onTap?: () => void;
 }
 
-const MAX_SCALE = 8;
+const MAX_SCALE = 4;
 
 /** Fits the whole photo into its parent, and zooms on a pinch. */
 export function ZoomablePhoto({ source, snapsBack, onTap }: ZoomablePhotoProps): ReactNode {

@@ -1,0 +1,11 @@
+import type { CurrencyCode } from '../money/Cents';
+import { isReceiptConfirmed } from '../report/isReceiptConfirmed';
+import type { Receipt } from './Receipt';
+
+/** Returns the ids in import order, so that recognition stays ahead of the user's review. */
+export function listUnconfirmedIds(receipts: Receipt[], monthCurrency: CurrencyCode): string[] {
+  return receipts
+    .filter((receipt) => !isReceiptConfirmed(receipt, monthCurrency))
+    .sort((first, second) => first.order - second.order)
+    .map((receipt) => receipt.id);
+}
