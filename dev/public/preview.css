@@ -86,6 +86,8 @@ body,
   position: absolute;
   width: 100%;
   height: 100%;
+  box-sizing: border-box;
+  padding: 0 20px 80px;
   object-fit: contain;
   background: #b5a591;
 }
