@@ -12,14 +12,10 @@ import { writeReportZip } from '../export/writeReportZip';
 import { loadLocalization } from '../preferences/preferences';
 import { readLiveReport } from '../report/readLiveReport';
 
-/**
- * Stores the snapshot and the ZIP of `month`, which becomes read-only. Whatever blocks an export
- * blocks this too. It does nothing when the month is already archived.
- */
-export async function archiveMonth(
+async function storeArchive(
   context: ServiceContext,
   month: IsoMonth,
-  options: ProgressOptions = {},
+  options: ProgressOptions,
 ): Promise<void> {
   const { database, adapters } = context;
   if (await database.read((session) => findClosedArchive(session, month))) {
@@ -51,4 +47,18 @@ export async function archiveMonth(
       await discardFile(adapters, zipUri);
     }
   }
+}
+
+/**
+ * Stores the snapshot and the ZIP of `month`, which becomes read-only. Whatever blocks an export
+ * blocks this too. It does nothing when the month is already archived.
+ */
+export function archiveMonth(
+  context: ServiceContext,
+  month: IsoMonth,
+  options: ProgressOptions = {},
+): Promise<void> {
+  return context.database.storedFilesMutex.runExclusive(() =>
+    storeArchive(context, month, options),
+  );
 }

@@ -2,6 +2,7 @@ import { toIsoDate, type IsoDate } from '../../domain/calendar/IsoDate';
 import type { ChangeTopic } from '../../infrastructure/database/Database';
 import type { BackgroundTask } from '../BackgroundTask';
 import type { ServiceContext } from '../ServiceContext';
+import { createSerialRunner } from '../createSerialRunner';
 import { loadWatchState } from './loadWatchState';
 import { processWatchCommands } from './processWatchCommands';
 
@@ -22,8 +23,6 @@ const STATE_TOPICS: ChangeTopic[] = [
 export function createWatchLink(context: ServiceContext): BackgroundTask {
   const { clock, crashReporter, lifecycle, watchBridge } = context.adapters;
   let cleanupFunctions: (() => void)[] = [];
-  let latestUpdate = Promise.resolve();
-  let isUpdateQueued = false;
   let sentDate: IsoDate | undefined;
 
   async function sendState(): Promise<void> {
@@ -33,28 +32,21 @@ export function createWatchLink(context: ServiceContext): BackgroundTask {
   }
 
   async function runUpdate(): Promise<void> {
-    isUpdateQueued = false;
     await processWatchCommands(context).catch(crashReporter.captureError);
-    await sendState().catch(crashReporter.captureError);
+    await sendState();
   }
 
-  /** Updates run one at a time, and all requests made during one share the next. */
-  function requestUpdate(): void {
-    if (!isUpdateQueued) {
-      isUpdateQueued = true;
-      latestUpdate = latestUpdate.then(runUpdate);
-    }
-  }
+  const { requestRun, waitUntilIdle } = createSerialRunner(runUpdate, crashReporter.captureError);
 
   function handleDatabaseChange(topics: ChangeTopic[]): void {
     if (topics.some((topic) => STATE_TOPICS.includes(topic))) {
-      requestUpdate();
+      requestRun();
     }
   }
 
   function checkDate(): void {
     if (toIsoDate(clock.getCurrentTime()) !== sentDate) {
-      requestUpdate();
+      requestRun();
     }
   }
 
@@ -64,16 +56,16 @@ export function createWatchLink(context: ServiceContext): BackgroundTask {
       cleanupFunctions.push(
         () => clearInterval(dateInterval),
         context.database.addChangeListener(handleDatabaseChange),
-        lifecycle.addListener('foreground', requestUpdate),
-        watchBridge.addCommandListener(requestUpdate),
+        lifecycle.addListener('foreground', requestRun),
+        watchBridge.addCommandListener(requestRun),
       );
-      requestUpdate();
+      requestRun();
     },
 
     stop() {
       cleanupFunctions.forEach((runCleanup) => runCleanup());
       cleanupFunctions = [];
-      return latestUpdate;
+      return waitUntilIdle();
     },
   };
 }
