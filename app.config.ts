@@ -69,6 +69,8 @@ const config: ExpoConfig = {
     './plugins/withAndroidBackupRules',
     './plugins/withBundledTextRecognitionModel',
     './plugins/withoutUnusedAndroidPermissions',
+    // iOS 27 terminates an app built with its SDK unless the app uses the scene life cycle.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     ['expo-camera', { microphonePermission: false, recordAudioAndroid: false }],
     [
       'expo-image-picker',

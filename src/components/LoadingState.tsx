@@ -15,7 +15,11 @@ export function LoadingState(): ReactNode {
   useEffect(() => opacity.set(withDelay(SPINNER_DELAY_MS, withTiming(1, TIMING))), [opacity]);
   return (
     <Animated.View style={[styles.container, { opacity }]}>
-      <ActivityIndicator aria-label={t('common.loading')} size="large" color={colors.brand} />
+      <ActivityIndicator
+        accessibilityLabel={t('common.loading')}
+        size="large"
+        color={colors.brand}
+      />
     </Animated.View>
   );
 }

@@ -25,7 +25,12 @@ export function RootNavigator(): ReactNode {
       )}
       {/* A new navigationKey closes these screens when onboarding ends or all data is deleted. */}
       <RootStack.Group navigationKey={isOnboarded ? 'onboarded' : 'onboarding'}>
-        <RootStack.Screen name="Day" component={DayScreen} />
+        {/* The full-screen back gesture of iOS 26 would take the swipe to the previous day. */}
+        <RootStack.Screen
+          name="Day"
+          component={DayScreen}
+          options={{ fullScreenGestureEnabled: false }}
+        />
         <RootStack.Screen name="UncheckedDays" component={UncheckedDaysScreen} />
         <RootStack.Screen name="UsualWeek" component={UsualWeekScreen} />
         <RootStack.Screen name="Reminders" component={RemindersScreen} />

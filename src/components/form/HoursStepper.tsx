@@ -65,7 +65,8 @@ export function HoursStepper({
         <Row
           isFlexible
           accessible
-          role="slider"
+          // iOS makes a view adjustable for this role only, not for role="slider".
+          accessibilityRole="adjustable"
           aria-label={name}
           aria-valuetext={formatHours(hours)}
           aria-disabled={isReadOnly}

@@ -1,13 +1,10 @@
 import { useRef, useState, type ReactNode } from 'react';
-import { Pressable, View, type TextInput } from 'react-native';
-import { BaseInput, type BaseInputProps } from './BaseInput';
+import { Pressable, View } from 'react-native';
+import { BaseInput, type BaseInputProps, type InputHandle } from './BaseInput';
 import { FieldError } from './FieldError';
 import { FieldFrame, type FieldProps } from './FieldFrame';
 
-export interface TextFieldProps
-  extends FieldProps, Omit<BaseInputProps, 'ref' | 'onFocus' | 'onBlur'> {
-  onBlur?: () => void;
-}
+export type TextFieldProps = FieldProps & Omit<BaseInputProps, 'ref' | 'onFocus'>;
 
 export function TextField({
   label,
@@ -16,7 +13,7 @@ export function TextField({
   onBlur,
   ...inputProps
 }: TextFieldProps): ReactNode {
-  const inputRef = useRef<TextInput>(null);
+  const inputRef = useRef<InputHandle>(null);
   const [isFocused, setIsFocused] = useState(false);
 
   function handleBlur(): void {

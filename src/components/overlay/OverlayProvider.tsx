@@ -17,7 +17,8 @@ export function OverlayProvider({ children }: PropsWithChildren): ReactNode {
       {/* The host is inside DialogsProvider, so that the content of a sheet can open a dialog. */}
       <PortalProvider shouldAddRootHost={false}>
         <DialogsProvider>
-          <Column gap={0} isFlexible aria-hidden={modalCount > 0}>
+          {/* Otherwise aria-hidden would create this native view and reparent every screen. */}
+          <Column gap={0} isFlexible collapsable={false} aria-hidden={modalCount > 0}>
             {children}
           </Column>
           <PortalHost name="root" />

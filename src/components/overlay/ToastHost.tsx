@@ -1,6 +1,7 @@
 import TickCircle from 'iconsax-react-nativejs/dist/cjs/TickCircle';
 import Warning2 from 'iconsax-react-nativejs/dist/cjs/Warning2';
 import type { ReactNode } from 'react';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
 import type { ToastOptions } from '../../hooks/useToast';
 import { createStylesHook } from '../../theme/createStylesHook';
@@ -52,12 +53,15 @@ const TOAST_CONFIG: ToastConfig = {
 };
 
 export function ToastHost(): ReactNode {
+  // The library's own keyboard avoidance works only on iOS.
+  const keyboardHeight = useKeyboardState((state) => state.height);
   return (
     <Toast
       config={TOAST_CONFIG}
       type="message"
       position="bottom"
-      bottomOffset={useBottomOffset() + CONTROLS_HEIGHT}
+      avoidKeyboard={false}
+      bottomOffset={keyboardHeight + useBottomOffset() + CONTROLS_HEIGHT}
     />
   );
 }

@@ -16,6 +16,7 @@ export function Screen({
         <KeyboardAwareScrollView
           bottomOffset={keyboardOffset}
           keyboardShouldPersistTaps="handled"
+          keyboardDismissMode="interactive"
           showsVerticalScrollIndicator={false}
           contentContainerStyle={[contentStyle, styles.content]}
         >

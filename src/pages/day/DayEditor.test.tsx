@@ -167,7 +167,7 @@ it('reuses an existing place when its name is typed as a custom one', async () =
 it('adjusts the hours through a screen reader action', async () => {
   await renderDayEditor();
 
-  fireEvent(screen.getByRole('slider', { name: 'Admin' }), 'accessibilityAction', {
+  fireEvent(screen.getByRole('adjustable', { name: 'Admin' }), 'accessibilityAction', {
     nativeEvent: { actionName: 'increment' },
   });
 

@@ -43,7 +43,7 @@ it('rewrites the reminders when the language changes', async () => {
 
 it('shows the settings banner when notifications are denied', async () => {
   const { adapters } = await renderApp();
-  adapters.permissions.setDenied('notifications', true);
+  adapters.permissions.setPromptAnswer('notifications', 'denied');
 
   await enableDailyReminder();
 

@@ -82,6 +82,8 @@ export function JoinSyncScreen({ navigation }: ScreenProps<'JoinSync'>): ReactNo
               name="recoveryCode"
               label={t('syncScreens.recoveryCode')}
               multiline
+              enterKeyHint="done"
+              submitBehavior="blurAndSubmit"
               autoCapitalize="characters"
               autoCorrect={false}
               spellCheck={false}
