@@ -44,6 +44,16 @@ describe('archiving', () => {
     expect(await screen.findByRole('heading', { name: 'Month archived' })).toBeOnTheScreen();
   });
 
+  it('offers a backup afterwards', async () => {
+    await renderPreview();
+    await pressButton('Archive month');
+    await pressButton('Archive anyway');
+
+    await pressButton('Back up');
+
+    expect(await screen.findByRole('heading', { name: 'Data' })).toBeOnTheScreen();
+  });
+
   it('makes the Day editor read-only', async () => {
     await renderPreview();
 
