@@ -1,0 +1,189 @@
+import { fireEvent, screen, within } from '@testing-library/react-native';
+import { createDayEntryFixture, createRatePeriodFixture } from '../../../test/support/fixtures';
+import {
+  enterText,
+  openTab,
+  pressButton,
+  pressControl,
+  runAndSettle,
+} from '../../../test/support/renderApp';
+import { renderSetting } from '../../../test/support/renderSetting';
+import { listStoredRecords } from '../../../test/support/seedRecords';
+
+const FIRST_PERIOD = createRatePeriodFixture({ dailyAllowance: 1850 });
+const WITH_FEBRUARY_DAY = {
+  ratePeriod: [FIRST_PERIOD],
+  dayEntry: [createDayEntryFixture({ date: '2027-02-10', km: 120 })],
+};
+const WITH_TWO_PERIODS = { ratePeriod: [FIRST_PERIOD, { ...FIRST_PERIOD, startMonth: '2027-06' }] };
+
+describe('allowance and rates', () => {
+  it('saves without a question while no earlier month has entries', async () => {
+    const context = await renderSetting(/^Allowance and rates/);
+
+    await enterText('Daily allowance', '18,5');
+    await enterText('Books', '50');
+    await pressButton('Save');
+
+    expect(await listStoredRecords(context, 'ratePeriod')).toEqual([
+      { ...FIRST_PERIOD, pctBooks: 50 },
+    ]);
+  });
+
+  it('saves nothing while a percentage exceeds 100', async () => {
+    const context = await renderSetting(/^Allowance and rates/, { ratePeriod: [FIRST_PERIOD] });
+
+    await enterText('Daily allowance', '21');
+    await enterText('Books', '120');
+    await pressButton('Save');
+
+    expect(await screen.findByText('The maximum is 100.')).toBeOnTheScreen();
+    expect(await listStoredRecords(context, 'ratePeriod')).toEqual([FIRST_PERIOD]);
+  });
+
+  describe('when an earlier month has entries', () => {
+    async function submitNewAllowance() {
+      const context = await renderSetting(/^Allowance and rates/, WITH_FEBRUARY_DAY);
+      await enterText('Daily allowance', '21');
+      await pressButton('Save');
+      return context;
+    }
+
+    it('applies the change from the chosen month', async () => {
+      const context = await submitNewAllowance();
+
+      await pressButton('Next month');
+      await pressButton('Apply');
+
+      expect(await listStoredRecords(context, 'ratePeriod')).toMatchObject([
+        { startMonth: '0000-01', dailyAllowance: 1850 },
+        { startMonth: '2027-04', dailyAllowance: 2100 },
+      ]);
+    });
+
+    it('corrects the current rates on request', async () => {
+      const context = await submitNewAllowance();
+
+      await pressControl('radio', /^Correct the current rates/);
+      await pressButton('Apply');
+
+      expect(await listStoredRecords(context, 'ratePeriod')).toMatchObject([
+        { dailyAllowance: 2100 },
+      ]);
+    });
+
+    it('keeps the typed value unsaved after Cancel', async () => {
+      const context = await submitNewAllowance();
+
+      await pressButton('Cancel');
+
+      expect(await screen.findByLabelText('Daily allowance')).toHaveDisplayValue('21');
+      expect(await listStoredRecords(context, 'ratePeriod')).toEqual([FIRST_PERIOD]);
+    });
+  });
+});
+
+describe('rate periods', () => {
+  it('edits an added period without changing the one before it', async () => {
+    const context = await renderSetting(/^Rate periods/, { ratePeriod: [FIRST_PERIOD] });
+    await pressButton('Add a period');
+    await pressButton('Add');
+    const card = within(await screen.findByLabelText('From April 2027'));
+
+    await runAndSettle(() => fireEvent.press(card.getByText('Allowance and rates')));
+    await enterText('Daily allowance', '21');
+    await pressButton('Save');
+
+    expect(await listStoredRecords(context, 'ratePeriod')).toMatchObject([
+      { dailyAllowance: 1850 },
+      { dailyAllowance: 2100 },
+    ]);
+  });
+
+  it('deletes a period after confirmation', async () => {
+    const context = await renderSetting(/^Rate periods/, WITH_TWO_PERIODS);
+
+    await pressButton('Delete period: From June 2027');
+    await pressButton('Delete');
+
+    expect(await listStoredRecords(context, 'ratePeriod')).toEqual([FIRST_PERIOD]);
+  });
+
+  it('leads to the unconverted rates after a currency change', async () => {
+    await renderSetting(/^Language and currency/, WITH_FEBRUARY_DAY);
+
+    await pressButton(/^Currency/);
+    await pressControl('radio', /CHF/);
+    await pressButton('Save');
+    await pressButton('Apply');
+    await pressButton('Check rates');
+
+    expect(await screen.findByLabelText('From March 2027')).toHaveTextContent(/CHF\s18\.50/);
+    expect(screen.getByLabelText('Until February 2027')).toHaveTextContent(/€18\.50/);
+  });
+});
+
+describe('mileage', () => {
+  async function enterTierText(tierName: string, label: string, text: string) {
+    const field = within(screen.getByLabelText(tierName)).getByLabelText(label);
+    await runAndSettle(() => fireEvent.changeText(field, text));
+  }
+
+  async function enterTwoTiers() {
+    await pressButton('Set rates');
+    await pressButton('Add a tier');
+    await enterTierText('Tier 1', 'Yearly distance up to', '5000');
+    await enterTierText('Tier 1', 'Rate per km', '0,6');
+    await enterTierText('Tier 2', 'Rate per km', '0.35');
+  }
+
+  it('claims total(5200) − total(4800) for 400 km after a start at 4,800 km', async () => {
+    await renderSetting(/^Mileage/, { dayEntry: [createDayEntryFixture({ km: 400 })] });
+
+    await enterTwoTiers();
+    await enterTierText('Tier 2', 'Fixed amount', '1250');
+    await pressButton('Save');
+    await pressButton(/^Starting values/);
+    await enterText('Distance already driven', '4800');
+    await pressButton('Save');
+    await pressButton('Back');
+    await openTab('Preview');
+
+    expect(await screen.findAllByText('€190.00')).not.toHaveLength(0);
+  });
+
+  it('warns when the yearly total falls at a boundary', async () => {
+    await renderSetting(/^Mileage/);
+
+    await enterTwoTiers();
+
+    expect(await screen.findByText(/from €3,000.00 to €1,750.00.*add €1,250.00/)).toBeOnTheScreen();
+  });
+
+  it('fills the tiers from the electric variant of a preset', async () => {
+    const context = await renderSetting(/^Mileage/);
+
+    await pressButton('Set rates');
+    await pressButton(/^Use a national scale/);
+    await pressControl('switch', /^Electric car/);
+    await pressButton(/^France, 5 CV/);
+    await pressButton('Save');
+
+    const [period] = await listStoredRecords(context, 'ratePeriod');
+    expect(period?.mileageTiers).toEqual([
+      { toKm: 5000, ratePerKm: 0.7632, fixedAmount: 0 },
+      { toKm: 20_000, ratePerKm: 0.4284, fixedAmount: 167_400 },
+      { toKm: null, ratePerKm: 0.5124, fixedAmount: 0 },
+    ]);
+  });
+
+  it('warns when the start month excludes logged distance', async () => {
+    await renderSetting(/^Mileage/, WITH_FEBRUARY_DAY);
+
+    await pressButton(/^Starting values/);
+    await pressButton('Next month');
+    await pressButton('Next month');
+
+    expect(await screen.findByText('You logged 120 km before March 2027')).toBeOnTheScreen();
+  });
+});
