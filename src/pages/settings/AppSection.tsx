@@ -1,6 +1,5 @@
 import Global from 'iconsax-react-nativejs/dist/cjs/Global';
 import Moon from 'iconsax-react-nativejs/dist/cjs/Moon';
-import Notification from 'iconsax-react-nativejs/dist/cjs/Notification';
 import type { ReactNode } from 'react';
 import { ListCard } from '../../components/Card';
 import { ListRow } from '../../components/ListRow';
@@ -13,6 +12,7 @@ import { getCurrencySymbol } from '../../i18n/searchCurrencies';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { selectPreferences } from '../../redux/selectors';
 import { useCurrentMonth } from '../rates/useCurrentMonth';
+import { RemindersRow } from '../reminders/RemindersRow';
 
 export function AppSection(): ReactNode {
   const { t, locale } = useLocalization();
@@ -30,12 +30,7 @@ export function AppSection(): ReactNode {
           value={`${LANGUAGE_NAMES[language]}, ${getCurrencySymbol(locale, currency)}`}
           onPress={() => navigation.navigate('LanguageAndCurrency')}
         />
-        <ListRow
-          icon={Notification}
-          tone="leave"
-          title={t('settings.home.reminders')}
-          onPress={() => navigation.navigate('Reminders')}
-        />
+        <RemindersRow />
         <ListRow
           icon={Moon}
           tone="leave"

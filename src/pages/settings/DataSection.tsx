@@ -1,4 +1,3 @@
-import CloudChange from 'iconsax-react-nativejs/dist/cjs/CloudChange';
 import Driver from 'iconsax-react-nativejs/dist/cjs/Driver';
 import FolderOpen from 'iconsax-react-nativejs/dist/cjs/FolderOpen';
 import InfoCircle from 'iconsax-react-nativejs/dist/cjs/InfoCircle';
@@ -11,6 +10,7 @@ import { useAppSelector } from '../../hooks/useAppStore';
 import { useLocalization } from '../../hooks/useLocalization';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { selectSettings } from '../../redux/selectors';
+import { SyncRow } from '../sync/SyncRow';
 
 export function DataSection(): ReactNode {
   const { t, formatNumber } = useLocalization();
@@ -21,12 +21,7 @@ export function DataSection(): ReactNode {
   return (
     <Section title={t('settings.home.yourData')}>
       <ListCard>
-        <ListRow
-          icon={CloudChange}
-          tone="recovery"
-          title={t('settings.home.sync')}
-          onPress={() => navigation.navigate('Sync')}
-        />
+        <SyncRow />
         <ListRow
           icon={FolderOpen}
           tone="recovery"

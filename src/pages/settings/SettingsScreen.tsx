@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { Header } from '../../components/screen/Header';
 import { Screen } from '../../components/screen/Screen';
 import { useLocalization } from '../../hooks/useLocalization';
+import { useIsSyncEnabled } from '../sync/useIsSyncEnabled';
 import { ActivitySection } from './ActivitySection';
 import { AppSection } from './AppSection';
 import { DataSection } from './DataSection';
@@ -9,7 +10,10 @@ import { ReimbursementSection } from './ReimbursementSection';
 
 export function SettingsScreen(): ReactNode {
   const { t } = useLocalization();
-  const subtitle = t('settings.home.storedLocally');
+  const isSyncEnabled = useIsSyncEnabled();
+  const subtitle = t(
+    isSyncEnabled ? 'settings.home.storedAndSynced' : 'settings.home.storedLocally',
+  );
   return (
     <Screen header={<Header title={t('common.tabs.Settings')} subtitle={subtitle} />}>
       <ActivitySection />
