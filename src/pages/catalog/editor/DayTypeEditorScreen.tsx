@@ -2,10 +2,9 @@ import Wallet2 from 'iconsax-react-nativejs/dist/cjs/Wallet2';
 import type { ReactNode } from 'react';
 import { object } from 'yup';
 import { AppText } from '../../../components/AppText';
-import { SegmentedControl } from '../../../components/SegmentedControl';
+import { LeaveKindPicker } from '../../../components/day/LeaveKindPicker';
 import { FormScreen } from '../../../components/form/FormScreen';
 import { FormTextField } from '../../../components/form/FormTextField';
-import type { LeaveKind } from '../../../domain/day/DayEntry';
 import { useCatalog } from '../../../hooks/useCatalog';
 import { useLocalization } from '../../../hooks/useLocalization';
 import { useService } from '../../../hooks/useService';
@@ -22,8 +21,6 @@ import {
   type DayTypeValues,
 } from './dayTypeForm';
 import { useItemEditor } from './useItemEditor';
-
-const LEAVE_KINDS: LeaveKind[] = ['none', 'leave', 'recovery'];
 
 export function DayTypeEditorScreen({ route }: ScreenProps<'DayTypeEditor'>): ReactNode {
   const localization = useLocalization();
@@ -64,9 +61,7 @@ export function DayTypeEditorScreen({ route }: ScreenProps<'DayTypeEditor'>): Re
             placeholder={t('catalog.dayType.placeholder')}
             autoFocus={!item}
           />
-          <SegmentedControl
-            label={t('catalog.dayType.leaveKind')}
-            options={LEAVE_KINDS.map((value) => ({ value, label: t(`common.leaveKind.${value}`) }))}
+          <LeaveKindPicker
             value={values.leaveKind}
             onChange={(leaveKind) => setFieldValue('leaveKind', leaveKind)}
           />

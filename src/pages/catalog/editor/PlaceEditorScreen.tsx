@@ -1,7 +1,5 @@
 import type { ReactNode } from 'react';
 import { object } from 'yup';
-import { Section } from '../../../components/Section';
-import { FormNumberField } from '../../../components/form/FormNumberField';
 import { FormScreen } from '../../../components/form/FormScreen';
 import { FormTextField } from '../../../components/form/FormTextField';
 import { createDecimalSchema } from '../../../components/form/inputSchemas';
@@ -13,6 +11,7 @@ import { useService } from '../../../hooks/useService';
 import type { ScreenProps } from '../../../navigation/RootParamList';
 import { addPlace } from '../../../services/catalog/addCatalogItems';
 import { updateCatalogItem } from '../../../services/catalog/updateCatalogItems';
+import { DistanceField } from './DistanceField';
 import { SwitchField } from './SwitchField';
 import { useItemEditor } from './useItemEditor';
 
@@ -61,14 +60,11 @@ export function PlaceEditorScreen({ route }: ScreenProps<'PlaceEditor'>): ReactN
         placeholder={t('catalog.place.placeholder')}
         autoFocus={!item}
       />
-      <Section footnote={t('catalog.place.distanceHint')}>
-        <FormNumberField
-          name="defaultKm"
-          label={t('catalog.place.distance')}
-          placeholder={t('settings.form.optional')}
-          unit={t('common.units.kmSymbol')}
-        />
-      </Section>
+      <DistanceField
+        name="defaultKm"
+        label={t('catalog.place.distance')}
+        hint={t('catalog.place.distanceHint')}
+      />
       <SwitchField
         name="quick"
         title={t('catalog.place.quick')}

@@ -1,8 +1,6 @@
 import type { FormikErrors } from 'formik';
 import type { ReactNode } from 'react';
 import { object } from 'yup';
-import { Section } from '../../../components/Section';
-import { FormNumberField } from '../../../components/form/FormNumberField';
 import { FormScreen } from '../../../components/form/FormScreen';
 import { FormTextField } from '../../../components/form/FormTextField';
 import { createDecimalSchema } from '../../../components/form/inputSchemas';
@@ -14,6 +12,7 @@ import { useService } from '../../../hooks/useService';
 import type { ScreenProps } from '../../../navigation/RootParamList';
 import { addShortcut } from '../../../services/catalog/addCatalogItems';
 import { updateCatalogItem } from '../../../services/catalog/updateCatalogItems';
+import { DistanceField } from './DistanceField';
 import { ItemChipsField } from './ItemChipsField';
 import { PlaceField } from './PlaceField';
 import { useItemEditor } from './useItemEditor';
@@ -81,14 +80,11 @@ export function ShortcutEditorScreen({ route }: ScreenProps<'ShortcutEditor'>): 
         items={dayTypes}
       />
       <PlaceField name="placeId" />
-      <Section footnote={t('catalog.shortcut.distanceHint')}>
-        <FormNumberField
-          name="km"
-          label={t('catalog.shortcut.distance')}
-          placeholder={t('settings.form.optional')}
-          unit={t('common.units.kmSymbol')}
-        />
-      </Section>
+      <DistanceField
+        name="km"
+        label={t('catalog.shortcut.distance')}
+        hint={t('catalog.shortcut.distanceHint')}
+      />
     </FormScreen>
   );
 }
