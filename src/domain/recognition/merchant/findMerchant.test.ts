@@ -10,6 +10,7 @@ describe('findMerchant', () => {
     ['a document title', 'TAX INVOICE'],
     ['a greeting', '*** BIENVENUE ***'],
     ['a slogan', 'Fresh every day.'],
+    ['a footnote', 'Prices may change and are shown in the local currency'],
     ['a garbled logo', 'iM a& <n'],
     ['a date', '27/10/2026 14:05'],
     ['a phone number', 'Tel 01 23 45 67 89'],

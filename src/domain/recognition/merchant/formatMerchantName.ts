@@ -7,6 +7,8 @@ const FIXED_SPELLINGS = `GmbH mbH GbR oHG AG KG UG SAS SASU SARL EURL SLU Ltd Sd
 /** Excludes the suffix of an ordinal such as `5th`. */
 const WORD = /(?<!\p{L})(?!(?<=\d)(?:st|nd|rd|th)\b)\p{L}+/gu;
 const CAPITALIZED_LETTER = /^.|(?<=^mc)./g;
+/** Small capitals are read as a mix of both cases, as in `LibRaiRie`. */
+const ERRATIC_CASE = /\p{Ll}\p{Lu}.*\p{Ll}\p{Lu}/u;
 const VOWEL = /[aeiouyаеиоуыэюяієъ]/;
 
 function formatWord(word: string, offset: number, name: string): string {
@@ -33,5 +35,6 @@ function formatWord(word: string, offset: number, name: string): string {
 export function formatMerchantName(name: string): string {
   const upperCaseCount = name.match(/\p{Lu}/gu)?.length ?? 0;
   const lowerCaseCount = name.match(/\p{Ll}/gu)?.length ?? 0;
-  return upperCaseCount > lowerCaseCount ? name.toLowerCase().replace(WORD, formatWord) : name;
+  const isCaseUnreliable = upperCaseCount > lowerCaseCount || ERRATIC_CASE.test(name);
+  return isCaseUnreliable ? name.toLowerCase().replace(WORD, formatWord) : name;
 }

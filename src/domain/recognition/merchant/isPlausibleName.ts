@@ -19,6 +19,7 @@ const WORD = /[A-ZА-Я]{3}/;
 /** A price, date, time, labelled value, e-mail address or identifier. */
 const DATA = /\d[.,/]\d\d|:|@.*\.|\d{5}/;
 const SENTENCE_END = / (?!CO\.|BROS\.|CIE\.)[A-ZА-Я]{2,}\.$/;
+const NINE_WORDS = /^(?:\S+ ){8}/;
 const REPEATED_LETTER = /([A-ZА-Я])\1{3}/;
 const PRONOUN = /^(?:US|OUR|UNS|NOUS|VOUS)\b/;
 
@@ -32,7 +33,7 @@ export function isLabel(foldedName: string): boolean {
 export function isPlausibleName(foldedName: string, isDeclared: boolean): boolean {
   const exclusions = [DATA, REPEATED_LETTER, PRONOUN, BANK];
   if (!isDeclared) {
-    exclusions.push(SENTENCE_END, BOILERPLATE);
+    exclusions.push(SENTENCE_END, NINE_WORDS, BOILERPLATE);
   }
   return (
     foldedName.length <= MAX_MERCHANT_LENGTH &&
