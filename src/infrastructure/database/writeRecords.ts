@@ -27,6 +27,14 @@ function getNextUpdatedAt(transaction: Transaction, storedRecord?: VersionedReco
   return Math.max(transaction.writeTime, (storedRecord?.updatedAt ?? 0) + 1);
 }
 
+/**
+ * Returns `transaction` for a write that the app derives by itself. It only just supersedes the
+ * stored record, and so loses to a user's edit that another device has not delivered yet.
+ */
+export function toAutomaticWrite(transaction: Transaction): Transaction {
+  return { ...transaction, writeTime: DEFAULT_RECORD_TIME };
+}
+
 /** Inserts or replaces a record as a local edit. Saving unchanged data writes nothing. */
 export async function saveRecord<Type extends RecordType>(
   transaction: Transaction,

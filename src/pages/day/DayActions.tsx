@@ -52,6 +52,10 @@ export function DayActions(): ReactNode {
       return;
     }
     dispatch(removeDayEdit(edit));
+    // The second tap of a double tap must leave the first one's Undo in place.
+    if (edit.day.status === 'empty') {
+      return;
+    }
     // Undo restores what was on screen, including valid edits that were not saved yet.
     const isEditValid = !findEditError(edit, localization);
     showUndoToast(

@@ -142,6 +142,16 @@ it('restores unsaved edits when Clear is undone', async () => {
   expect(screen.getByLabelText('Hours for Teaching')).toHaveDisplayValue('6');
 });
 
+it('can undo Clear after a double tap', async () => {
+  await renderDayEditor([createDayEntryFixture()]);
+
+  await pressButton('Clear');
+  await pressButton('Clear');
+  await pressButton('Undo');
+
+  expect(screen.getByLabelText('Hours for Teaching')).toHaveDisplayValue('7.5');
+});
+
 it('saves the open day as a day type', async () => {
   const context = await renderDayEditor([createDayEntryFixture()]);
 

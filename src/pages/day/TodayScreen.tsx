@@ -1,6 +1,7 @@
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
-import { useEffect, useState, type ReactNode } from 'react';
-import { useAppSelector } from '../../hooks/useAppStore';
+import { useEffect, useEffectEvent, useRef, useState, type ReactNode } from 'react';
+import { useAppSelector, useAppStore } from '../../hooks/useAppStore';
+import { useLifecycleEvent } from '../../hooks/useLifecycleEvent';
 import type { TabParamList } from '../../navigation/TabParamList';
 import { selectToday } from '../../redux/slices/calendarSlice';
 import { selectDayEdit } from '../../redux/slices/dayEditsSlice';
@@ -9,22 +10,30 @@ import { DayEditor } from './DayEditor';
 export function TodayScreen({
   navigation,
 }: BottomTabScreenProps<TabParamList, 'Today'>): ReactNode {
+  const store = useAppStore();
   const today = useAppSelector(selectToday);
   const [date, setDate] = useState(today);
-  const [followedToday, setFollowedToday] = useState(today);
-  // A new day waits while the user is editing, so that midnight never replaces their input.
-  const isNewDayDue = useAppSelector(
-    (state) => followedToday !== today && !selectDayEdit(state, date),
-  );
-  if (isNewDayDue) {
-    setFollowedToday(today);
-    setDate(today);
+  const shownToday = useRef(today);
+
+  /** Does nothing while the open day has unsaved input, so that midnight never replaces it. */
+  function showToday(): void {
+    if (!selectDayEdit(store.getState(), date)) {
+      shownToday.current = today;
+      setDate(today);
+    }
   }
 
-  useEffect(
-    () => navigation.addListener('tabPress', () => setFollowedToday(date)),
-    [navigation, date],
-  );
+  function followNewDay(): void {
+    if (shownToday.current !== today) {
+      showToday();
+    }
+  }
+
+  const handleDateChange = useEffectEvent(followNewDay);
+  const handleTabPress = useEffectEvent(showToday);
+  useLifecycleEvent('foreground', followNewDay);
+  useEffect(() => handleDateChange(), [today]);
+  useEffect(() => navigation.addListener('tabPress', () => handleTabPress()), [navigation]);
 
   return <DayEditor date={date} onChangeDate={setDate} />;
 }

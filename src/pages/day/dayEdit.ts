@@ -9,7 +9,7 @@ import { describeInputError } from '../../i18n/describeInputError';
 import type { DayEdit } from '../../redux/slices/dayEditsSlice';
 
 export function createDayEdit(day: DayEntry): DayEdit {
-  return { day, hoursTexts: {}, distanceText: null };
+  return { baseDay: day, day, hoursTexts: {}, distanceText: null };
 }
 
 export function setHoursText(edit: DayEdit, categoryId: string, text: string): DayEdit {

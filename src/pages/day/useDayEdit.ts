@@ -1,6 +1,7 @@
 import { createContext } from 'react';
 import type { DayEntry, DayStatus } from '../../domain/day/DayEntry';
 import { hasSameContent } from '../../domain/day/editDay';
+import { rebaseDay } from '../../domain/day/rebaseDay';
 import { useAppSelector, useAppStore } from '../../hooks/useAppStore';
 import { useRequiredContext } from '../../hooks/useRequiredContext';
 import type { RootState } from '../../redux/createAppStore';
@@ -29,7 +30,9 @@ export function useOpenDay(): OpenDay {
 
 function selectCurrentEdit(state: RootState, { storedDay, isReadOnly }: OpenDay): DayEdit {
   const edit = isReadOnly ? undefined : selectDayEdit(state, storedDay.date);
-  return edit ?? createDayEdit(storedDay);
+  return edit
+    ? { ...edit, baseDay: storedDay, day: rebaseDay(edit, storedDay) }
+    : createDayEdit(storedDay);
 }
 
 export function getEditedStatus(storedDay: DayEntry, editedDay: DayEntry): DayStatus {
@@ -67,7 +70,12 @@ export function useDayEdit(): DayEditActions {
       updateEdit((edit) => {
         const day = applyChange(edit.day);
         const keepsDistanceText = day.kmSource === 'typed' && day.km === edit.day.km;
-        return { day, hoursTexts: {}, distanceText: keepsDistanceText ? edit.distanceText : null };
+        return {
+          ...edit,
+          day,
+          hoursTexts: {},
+          distanceText: keepsDistanceText ? edit.distanceText : null,
+        };
       }),
   };
 }

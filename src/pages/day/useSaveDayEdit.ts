@@ -22,7 +22,7 @@ export function useSaveDayEdit(): (edit: DayEdit, status: 'draft' | 'checked') =
       showToast({ kind: 'error', message });
       return false;
     }
-    const { isSuccess } = await saveDay(edit.day, status);
+    const { isSuccess } = await saveDay(edit, status);
     if (isSuccess) {
       dispatch(removeDayEdit(edit));
     }

@@ -1,5 +1,5 @@
 import TickCircle from 'iconsax-react-nativejs/dist/cjs/TickCircle';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { Button } from '../../components/Button';
 import { ListCard } from '../../components/Card';
 import { EmptyState } from '../../components/EmptyState';
@@ -7,6 +7,7 @@ import { IconButton } from '../../components/IconButton';
 import { ListRow } from '../../components/ListRow';
 import { LoadingState } from '../../components/LoadingState';
 import { Column, Row } from '../../components/Stack';
+import { DAY_APPEARANCE } from '../../components/day/dayAppearance';
 import { BackHeader } from '../../components/screen/BackHeader';
 import { Screen } from '../../components/screen/Screen';
 import type { IsoDate } from '../../domain/calendar/IsoDate';
@@ -30,7 +31,12 @@ export function UncheckedDaysScreen({
   const catalog = useCatalog();
   const applyAction = useService(applyActionToDays);
   const showUndoToast = useUndoToast();
-  const draftDays = useMonthDays(month)?.days.filter((day) => day.status === 'draft');
+  // A checked row stays in place, so that a double tap cannot reach the row below it.
+  const [checkedDates, setCheckedDates] = useState<IsoDate[]>([]);
+  const listedDays = useMonthDays(month)?.days.filter(
+    (day) => day.status === 'draft' || checkedDates.includes(day.date),
+  );
+  const draftDays = listedDays?.filter((day) => day.status === 'draft');
   const header = (
     <BackHeader
       title={t('month.unchecked.title')}
@@ -39,13 +45,14 @@ export function UncheckedDaysScreen({
   );
 
   async function checkDays(dates: IsoDate[]): Promise<void> {
+    setCheckedDates([...checkedDates, ...dates]);
     const result = await applyAction(dates, { kind: 'check' });
     if (result.isSuccess) {
       showUndoToast(t('month.unchecked.done', { count: dates.length }), result.value);
     }
   }
 
-  if (!draftDays) {
+  if (!listedDays || !draftDays) {
     return (
       <Screen header={header}>
         <LoadingState />
@@ -82,7 +89,7 @@ export function UncheckedDaysScreen({
       }
     >
       <ListCard>
-        {draftDays.map((day) => {
+        {listedDays.map((day) => {
           const dateText = formatDate(day.date, 'shortWithWeekday');
           return (
             <Row key={day.date}>
@@ -90,6 +97,7 @@ export function UncheckedDaysScreen({
                 <ListRow
                   title={capitalizeFirstLetter(dateText)}
                   subtitle={describeDay(day, catalog, localization)}
+                  {...DAY_APPEARANCE[day.status]}
                   onPress={() => navigation.navigate('Day', { date: day.date })}
                 />
               </Column>
@@ -97,6 +105,7 @@ export function UncheckedDaysScreen({
                 icon={TickCircle}
                 tone="success"
                 label={t('month.unchecked.checkDay', { date: dateText })}
+                isDisabled={day.status === 'checked'}
                 onPress={() => checkDays([day.date])}
               />
             </Row>

@@ -1,12 +1,10 @@
 import { createSlice, current, type PayloadAction } from '@reduxjs/toolkit';
 import type { IsoDate } from '../../domain/calendar/IsoDate';
-import type { DayEntry } from '../../domain/day/DayEntry';
 import { hasSameContent } from '../../domain/day/editDay';
+import { rebaseDay, type EditedDay } from '../../domain/day/rebaseDay';
 
-/** The unsaved state of one day. */
-export interface DayEdit {
-  /** Holds the last valid value of each numeric field. */
-  day: DayEntry;
+/** The unsaved state of one day. `day` holds the last valid value of each numeric field. */
+export interface DayEdit extends EditedDay {
   /** The hours as typed, by category id. */
   hoursTexts: Record<string, string>;
   /** The distance as typed, or `null` when the field shows `day.km`. */
@@ -26,7 +24,7 @@ export const dayEditsSlice = createSlice({
     /** Removes `edit`, unless the user changed the day again while it was being saved. */
     removeDayEdit(state, { payload: edit }: PayloadAction<DayEdit>) {
       const currentEdit = state[edit.day.date];
-      if (currentEdit && hasSameContent(current(currentEdit.day), edit.day)) {
+      if (currentEdit && hasSameContent(rebaseDay(current(currentEdit), edit.baseDay), edit.day)) {
         delete state[edit.day.date];
       }
     },

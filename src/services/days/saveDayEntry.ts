@@ -1,14 +1,17 @@
-import type { DayEntry } from '../../domain/day/DayEntry';
+import { rebaseDay, type EditedDay } from '../../domain/day/rebaseDay';
 import type { ServiceContext } from '../ServiceContext';
 import { updateDays } from './updateDays';
 
-/** Stores `day` with `status`. A checked day saved without a change stays checked. */
+/** Stores the changes in `edit` with `status`. A checked day without a change stays checked. */
 export async function saveDayEntry(
   { database }: ServiceContext,
-  day: DayEntry,
+  edit: EditedDay,
   status: 'draft' | 'checked',
 ): Promise<void> {
   await database.write((transaction) =>
-    updateDays(transaction, [day.date], () => ({ ...day, status })),
+    updateDays(transaction, [edit.day.date], (storedDay) => ({
+      ...rebaseDay(edit, storedDay),
+      status,
+    })),
   );
 }

@@ -20,10 +20,29 @@ async function createContext(records = {}) {
   return context;
 }
 
+function saveChanges(context, changes) {
+  return saveDayEntry(
+    context,
+    { baseDay: CHECKED_DAY, day: { ...CHECKED_DAY, ...changes } },
+    'draft',
+  );
+}
+
+it('keeps the values that arrived while the user edited another field', async () => {
+  const arrivedValues = { km: 120, hours: [{ categoryId: 'admin', hours: 3 }] };
+  const context = await createContext({ dayEntry: [{ ...CHECKED_DAY, ...arrivedValues }] });
+
+  await saveChanges(context, { allowance: true });
+
+  expect(await listStoredRecords(context, 'dayEntry')).toMatchObject([
+    { ...arrivedValues, allowance: true },
+  ]);
+});
+
 it('leaves a checked day checked when it is saved without a change', async () => {
   const context = await createContext();
 
-  await saveDayEntry(context, CHECKED_DAY, 'draft');
+  await saveChanges(context, {});
 
   expect(await listStoredRecords(context, 'dayEntry')).toEqual([CHECKED_DAY]);
 });
@@ -35,9 +54,7 @@ it.each([
 ])('rejects a day with %s', async (messageKey, overrides) => {
   const context = await createContext();
 
-  await expect(
-    saveDayEntry(context, createDayEntryFixture(overrides), 'draft'),
-  ).rejects.toMatchObject({ messageKey });
+  await expect(saveChanges(context, overrides)).rejects.toMatchObject({ messageKey });
 });
 
 it('rejects a bulk action that includes a day of an archived month', async () => {
@@ -76,7 +93,7 @@ it.each(['clear', 'leave'])('restores the previous days when %s is undone', asyn
 it('keeps an edit made between an action and its undo', async () => {
   const context = await createContext();
   const changes = await applyActionToDays(context, ['2027-03-01'], { kind: 'clear' });
-  await saveDayEntry(context, { ...CHECKED_DAY, note: 'Later edit' }, 'draft');
+  await saveChanges(context, { note: 'Later edit' });
 
   await undoDayChanges(context, changes);
 

@@ -5,6 +5,7 @@ import {
   readCatalog,
   readWeeklySchedule,
 } from '../../infrastructure/database/repositories/catalogRepository';
+import { toAutomaticWrite } from '../../infrastructure/database/writeRecords';
 import type { ServiceContext } from '../ServiceContext';
 import { updateDays, type DayChange } from '../days/updateDays';
 
@@ -16,7 +17,7 @@ export function fillScheduledDays(
   return database.write(async (transaction) => {
     const catalog = await readCatalog(transaction);
     const usualWeek = resolveUsualWeek(await readWeeklySchedule(transaction), catalog);
-    return updateDays(transaction, dates, (day) => {
+    return updateDays(toAutomaticWrite(transaction), dates, (day) => {
       const template = usualWeek[getWeekday(day.date)];
       return template && day.status === 'empty' ? applyTemplate(day, template, catalog) : day;
     });
