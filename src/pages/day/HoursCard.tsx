@@ -5,13 +5,10 @@ import { ListCard } from '../../components/Card';
 import { TextButton } from '../../components/TextButton';
 import { HoursStepper } from '../../components/form/HoursStepper';
 import type { NamedCategory } from '../../domain/catalog/Category';
-import { getUnusedColor } from '../../domain/catalog/getUnusedColor';
 import { getCategoryHours } from '../../domain/day/editDay';
 import { useCatalog } from '../../hooks/useCatalog';
-import { useDialogs } from '../../hooks/useDialogs';
+import { useHoursCategoryPrompt } from '../../hooks/useHoursCategoryPrompt';
 import { useLocalization } from '../../hooks/useLocalization';
-import { useService } from '../../hooks/useService';
-import { addCategory } from '../../services/catalog/addCatalogItems';
 import { HoursSummary } from './HoursSummary';
 import { setHoursText } from './dayEdit';
 import { useDayEdit, useEditValue, useOpenDay } from './useDayEdit';
@@ -38,8 +35,7 @@ export function HoursCard({ otherDaysHours }: { otherDaysHours: number }): React
   const { t } = useLocalization();
   const catalog = useCatalog();
   const { isReadOnly } = useOpenDay();
-  const { promptForName } = useDialogs();
-  const createCategory = useService(addCategory);
+  const promptForCategory = useHoursCategoryPrompt();
   // A hidden category keeps its row on a day that uses it.
   const categories = useEditValue(
     ({ day, hoursTexts }) =>
@@ -50,19 +46,6 @@ export function HoursCard({ otherDaysHours }: { otherDaysHours: number }): React
       ),
     shallowEqual,
   );
-
-  function promptForCategory(): void {
-    const color = getUnusedColor(catalog.categories, 'hours');
-    promptForName({
-      title: t('day.newCategory.title'),
-      message: t('day.newCategory.message'),
-      label: t('day.nameLabel'),
-      placeholder: t('day.newCategory.placeholder'),
-      takenNames: categories.map(({ name }) => name),
-      onSubmit: async (name) =>
-        (await createCategory({ name, kind: 'hours', color, percentageField: null })).isSuccess,
-    });
-  }
 
   return (
     <ListCard>

@@ -1,12 +1,10 @@
 import { memo, type ReactNode } from 'react';
-import { SegmentedControl } from '../../components/SegmentedControl';
+import { LeaveKindPicker } from '../../components/day/LeaveKindPicker';
 import type { LeaveKind } from '../../domain/day/DayEntry';
 import { hasWorkValues, setLeaveKind } from '../../domain/day/editDay';
 import { useDialogs } from '../../hooks/useDialogs';
 import { useLocalization } from '../../hooks/useLocalization';
 import { useDayEdit, useEditValue, useOpenDay } from './useDayEdit';
-
-const LEAVE_KINDS: LeaveKind[] = ['none', 'leave', 'recovery'];
 
 export const LeaveKindControl = memo(function LeaveKindControl(): ReactNode {
   const { t } = useLocalization();
@@ -32,13 +30,5 @@ export const LeaveKindControl = memo(function LeaveKindControl(): ReactNode {
     }
   }
 
-  return (
-    <SegmentedControl
-      label={t('day.kindLabel')}
-      options={LEAVE_KINDS.map((value) => ({ value, label: t(`common.leaveKind.${value}`) }))}
-      value={currentKind}
-      isDisabled={isReadOnly}
-      onChange={handleChange}
-    />
-  );
+  return <LeaveKindPicker value={currentKind} isDisabled={isReadOnly} onChange={handleChange} />;
 });
