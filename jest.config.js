@@ -44,6 +44,22 @@ function createPhoneProject(platform) {
   };
 }
 
+/** Runs the tests that depend on local time again in `timeZone`. */
+function createTimeZoneProject(timeZone) {
+  return {
+    ...sharedOptions,
+    displayName: timeZone,
+    testEnvironment: '<rootDir>/test/support/TimeZoneEnvironment.js',
+    testEnvironmentOptions: { timeZone },
+    testMatch: [
+      '<rootDir>/src/domain/{calendar,reminders}/*.test.ts',
+      '<rootDir>/src/domain/recognition/**/*Date*.test.ts',
+      '<rootDir>/src/i18n/createLocalization.test.ts',
+      '<rootDir>/test/support/TimeZoneEnvironment.test.ts',
+    ],
+  };
+}
+
 module.exports = {
   testTimeout: 120_000,
   workerIdleMemoryLimit: '1500MB',
@@ -59,6 +75,7 @@ module.exports = {
       displayName: 'server',
       testMatch: ['<rootDir>/server/**/*.test.ts'],
     },
+    ...['Pacific/Kiritimati', 'America/Los_Angeles', 'Europe/Paris'].map(createTimeZoneProject),
     createPhoneProject('ios'),
     createPhoneProject('android'),
   ],
