@@ -1,28 +1,21 @@
 import { openApp, restartApp } from './support/phoneActions';
+import { enterText, getField, openTab, pressButton } from './support/screenActions';
 import { expect, test } from './support/test';
-
-function clickButton(page, name) {
-  return page.getByRole('button', { name, exact: true }).click();
-}
-
-function openTab(page, name) {
-  return page.getByRole('tab', { name }).click();
-}
 
 async function completeOnboarding(page) {
   await openApp(page, 'empty');
-  await clickButton(page, 'Continue');
-  await clickButton(page, 'Continue');
-  await page.getByRole('textbox', { name: 'First category' }).fill('Teaching');
-  await clickButton(page, 'Get started');
+  await pressButton(page, 'Continue');
+  await pressButton(page, 'Continue');
+  await enterText(page, 'First category', 'Teaching');
+  await pressButton(page, 'Get started');
 }
 
 async function enterHours(page, teachingHours, adminHours) {
-  await clickButton(page, 'Add a category');
-  await page.getByRole('textbox', { name: 'Name' }).fill('Admin');
-  await clickButton(page, 'Add');
-  await page.getByRole('textbox', { name: 'Hours for Teaching' }).fill(teachingHours);
-  await page.getByRole('textbox', { name: 'Hours for Admin' }).fill(adminHours);
+  await pressButton(page, 'Add a category');
+  await enterText(page, 'Name', 'Admin');
+  await pressButton(page, 'Add');
+  await enterText(page, 'Hours for Teaching', teachingHours);
+  await enterText(page, 'Hours for Admin', adminHours);
 }
 
 /** Returns a function that reads how many taps the page has received since this call. */
@@ -47,7 +40,7 @@ test('acceptance 2: a saved day is a draft and counts in the calendar total', as
   await completeOnboarding(page);
   await enterHours(page, '7.5', '0.5');
 
-  await clickButton(page, 'Save');
+  await pressButton(page, 'Save');
   await openTab(page, 'Month');
 
   await expect(page.getByRole('group', { name: /^Total, 8\sh$/ })).toBeVisible();
@@ -56,11 +49,11 @@ test('acceptance 2: a saved day is a draft and counts in the calendar total', as
 
 test('acceptance 3: editing a checked day returns it to draft', async ({ page }) => {
   await completeOnboarding(page);
-  await clickButton(page, 'Increase Teaching');
-  await clickButton(page, 'Mark checked');
+  await pressButton(page, 'Increase Teaching');
+  await pressButton(page, 'Mark checked');
   await expect(page.getByRole('status')).toHaveText('Checked');
 
-  await clickButton(page, 'Increase Teaching');
+  await pressButton(page, 'Increase Teaching');
 
   await expect(page.getByRole('status')).toHaveText('Draft');
 });
@@ -69,7 +62,7 @@ test('acceptance 4: more than 24 hours blocks Save', async ({ page }) => {
   await completeOnboarding(page);
   await enterHours(page, '20', '5');
 
-  await clickButton(page, 'Save');
+  await pressButton(page, 'Save');
 
   await expect(page.getByRole('alert').last()).toHaveText('Total exceeds 24 h');
   await openTab(page, 'Month');
@@ -78,18 +71,18 @@ test('acceptance 4: more than 24 hours blocks Save', async ({ page }) => {
 
 test('a saved day survives a restart', async ({ page }) => {
   await completeOnboarding(page);
-  await page.getByRole('textbox', { name: 'Hours for Teaching' }).fill('7:45');
-  await clickButton(page, 'Save');
+  await enterText(page, 'Hours for Teaching', '7:45');
+  await pressButton(page, 'Save');
   await expect(page.getByRole('alert')).toHaveText('Day saved');
 
   await restartApp(page);
 
-  await expect(page.getByRole('textbox', { name: 'Hours for Teaching' })).toHaveValue('7.75');
+  await expect(getField(page, 'Hours for Teaching')).toHaveValue('7.75');
 });
 
 test('a swipe saves the day and opens the next one', async ({ page }) => {
   await completeOnboarding(page);
-  await clickButton(page, 'Increase Teaching');
+  await pressButton(page, 'Increase Teaching');
   const { y } = await page.getByRole('heading', { name: 'Hours' }).boundingBox();
 
   await page.mouse.move(340, y);
@@ -107,7 +100,7 @@ test('holding a stepper button repeats the step', async ({ page }) => {
   await page.getByRole('button', { name: 'Increase Teaching' }).hover();
   await page.mouse.down();
 
-  await expect(page.getByRole('textbox', { name: 'Hours for Teaching' })).toHaveValue(/^[1-9]/);
+  await expect(getField(page, 'Hours for Teaching')).toHaveValue(/^[1-9]/);
 });
 
 test('a long press selects days for the multi-day sheet', async ({ page }) => {
@@ -119,20 +112,20 @@ test('a long press selects days for the multi-day sheet', async ({ page }) => {
   await page.getByRole('heading', { name: '1 day selected' }).waitFor();
   await page.mouse.up();
   await page.getByRole('checkbox', { name: /23 March/ }).click();
-  await clickButton(page, 'Apply to 2 days');
+  await pressButton(page, 'Apply to 2 days');
 
   await expect(page.getByRole('button', { name: /2[23] March 2027, Draft/ })).toHaveCount(2);
 });
 
 test('a usual day is logged and checked in two taps from launch', async ({ page }) => {
   await openApp(page, 'sample');
-  await clickButton(page, 'Clear');
+  await pressButton(page, 'Clear');
   await expect(page.getByRole('status')).toHaveText('Empty');
   await restartApp(page);
   const getTapCount = await startTapCounter(page);
 
   await page.getByRole('radio', { name: 'Course day' }).click();
-  await clickButton(page, 'Mark checked');
+  await pressButton(page, 'Mark checked');
 
   await expect(page.getByRole('button', { name: /18 March 2027, Checked, 8\sh/ })).toBeVisible();
   expect(await getTapCount()).toBe(2);
@@ -141,14 +134,14 @@ test('a usual day is logged and checked in two taps from launch', async ({ page 
 test('a month is filled and checked in four taps from the Month tab', async ({ page }) => {
   await openApp(page, 'sample');
   await openTab(page, 'Month');
-  await clickButton(page, 'Next month');
+  await pressButton(page, 'Next month');
   await page.getByRole('heading', { name: 'April' }).waitFor();
   const getTapCount = await startTapCounter(page);
 
-  await clickButton(page, 'Fill month');
-  await clickButton(page, 'Fill 22 days');
-  await clickButton(page, '22 days to check');
-  await clickButton(page, 'Mark all checked');
+  await pressButton(page, 'Fill month');
+  await pressButton(page, 'Fill 22 days');
+  await pressButton(page, '22 days to check');
+  await pressButton(page, 'Mark all checked');
 
   await expect(page.getByRole('heading', { name: 'Every day is checked' })).toBeVisible();
   expect(await getTapCount()).toBe(4);

@@ -5,24 +5,21 @@ import { readPdfText } from '../../dev/deviceServices/readPdfText';
 import { receiveSharedFile } from './support/fileActions';
 import { openApp } from './support/phoneActions';
 import { addConfirmedReceipt, confirmReceipt, importReceipt } from './support/receipts';
+import { enterText, getButton, getField, openTab, pressButton } from './support/screenActions';
 import { expect, test } from './support/test';
 
 const EARLIER_RECEIPT_LINES = ['LIBRAIRIE CENTRALE', '02/03/2027\t09:15', 'TOTAL\t12,40'];
 
-function getButton(page, name) {
-  return page.getByRole('button', { name, exact: true });
-}
-
 function getHoursField(page) {
-  return page.getByRole('textbox', { name: 'Hours for Teaching' });
+  return getField(page, 'Hours for Teaching');
 }
 
 async function saveTeachingDay(page) {
-  await getButton(page, 'Add a category to log hours').click();
-  await page.getByRole('textbox', { name: 'Name' }).fill('Teaching');
-  await getButton(page, 'Add').click();
+  await pressButton(page, 'Add a category to log hours');
+  await enterText(page, 'Name', 'Teaching');
+  await pressButton(page, 'Add');
   await getHoursField(page).fill('7.5');
-  await getButton(page, 'Save').click();
+  await pressButton(page, 'Save');
 }
 
 function sumCsvAmounts(csv) {
@@ -40,12 +37,12 @@ test('acceptance 9: export waits for review, then holds the report and ordered r
 }) => {
   await addConfirmedReceipt(page);
   await importReceipt(page, EARLIER_RECEIPT_LINES);
-  await getButton(page, 'Back').click();
-  await page.getByRole('tab', { name: 'Preview' }).click();
+  await pressButton(page, 'Back');
+  await openTab(page, 'Preview');
 
-  await getButton(page, 'Export ZIP').click();
+  await pressButton(page, 'Export ZIP');
   await expect(page.getByRole('dialog')).toContainText('1 receipt still needs review');
-  await getButton(page, 'Open receipt').click();
+  await pressButton(page, 'Open receipt');
   await confirmReceipt(page);
   const sharedFile = await receiveSharedFile(getButton(page, 'Export ZIP'));
 
@@ -64,20 +61,20 @@ test('acceptance 9: export waits for review, then holds the report and ordered r
 });
 
 test('acceptance 10: an archived month is read-only until it is reopened', async ({ page }) => {
-  await page.getByRole('tab', { name: 'Preview' }).click();
-  await getButton(page, 'Archive month').click();
-  await getButton(page, 'Archive anyway').click();
-  await getButton(page, 'Not now').click();
+  await openTab(page, 'Preview');
+  await pressButton(page, 'Archive month');
+  await pressButton(page, 'Archive anyway');
+  await pressButton(page, 'Not now');
 
-  await page.getByRole('tab', { name: 'Today' }).click();
+  await openTab(page, 'Today');
   await expect(getHoursField(page)).not.toBeEditable();
   await expect(getButton(page, 'Save')).toBeHidden();
 
   await page.getByRole('button', { name: /March 2027 is archived.*Reopen/ }).click();
-  await getButton(page, 'Reopen month').click();
+  await pressButton(page, 'Reopen month');
   await getHoursField(page).fill('4');
-  await getButton(page, 'Save').click();
+  await pressButton(page, 'Save');
 
-  await page.getByRole('tab', { name: 'Preview' }).click();
+  await openTab(page, 'Preview');
   await expect(page.getByRole('button', { name: /18 Mar, Work, 4\sh/ })).toBeVisible();
 });

@@ -1,18 +1,7 @@
 import type { Locator, Page } from '@playwright/test';
 import { openApp } from './support/phoneActions';
+import { enterText, openTab, pressButton } from './support/screenActions';
 import { expect, test } from './support/test';
-
-function pressButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name, exact: true }).click();
-}
-
-function openTab(page: Page, name: string) {
-  return page.getByRole('tab', { name }).click();
-}
-
-function enterText(container: Page | Locator, name: string, text: string) {
-  return container.getByRole('textbox', { name, exact: true }).fill(text);
-}
 
 function findVisibleText(page: Page, text: string | RegExp) {
   return page.getByText(text).filter({ visible: true }).first();

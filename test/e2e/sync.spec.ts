@@ -1,46 +1,39 @@
 import { openApp, setCameraImage } from './support/phoneActions';
+import { getField, openTab, pressButton } from './support/screenActions';
 import { expect, test } from './support/test';
-
-function clickButton(page, name) {
-  return page.getByRole('button', { name, exact: true }).click();
-}
-
-function openTab(page, name) {
-  return page.getByRole('tab', { name }).click();
-}
 
 async function syncNow(page) {
   await openTab(page, 'Settings');
-  await clickButton(page, /^Sync/);
-  await Promise.all([page.waitForResponse(/\/sync/), clickButton(page, 'Sync now')]);
+  await pressButton(page, /^Sync/);
+  await Promise.all([page.waitForResponse(/\/sync/), pressButton(page, 'Sync now')]);
   await expect(page.getByRole('status')).toContainText('Up to date');
-  await clickButton(page, 'Back');
+  await pressButton(page, 'Back');
 }
 
 async function archiveFebruary(page) {
   await openTab(page, 'Preview');
-  await clickButton(page, 'Previous month');
+  await pressButton(page, 'Previous month');
   await page.getByText('February 2027').waitFor();
-  await clickButton(page, 'Archive month');
-  await clickButton(page, 'Not now');
-  await clickButton(page, 'Next month');
+  await pressButton(page, 'Archive month');
+  await pressButton(page, 'Not now');
+  await pressButton(page, 'Next month');
 }
 
 async function pairNewPhone(firstPhone, newPhone) {
   await openTab(firstPhone, 'Settings');
-  await clickButton(firstPhone, /^Sync/);
+  await pressButton(firstPhone, /^Sync/);
   await firstPhone.getByRole('switch', { name: 'Sync this phone' }).click();
   await expect(firstPhone.getByRole('status')).toContainText('Up to date');
-  await clickButton(firstPhone, /^Add a device/);
+  await pressButton(firstPhone, /^Add a device/);
   const buffer = await firstPhone.getByRole('img', { name: 'QR code' }).screenshot();
-  await clickButton(firstPhone, 'Back');
-  await clickButton(firstPhone, 'Back');
+  await pressButton(firstPhone, 'Back');
+  await pressButton(firstPhone, 'Back');
 
   await openApp(newPhone, 'empty');
   await setCameraImage(newPhone, { mimeType: 'image/png', buffer });
-  await clickButton(newPhone, 'I already use Mensio');
-  await clickButton(newPhone, /^Join another device/);
-  await clickButton(newPhone, 'Scan the QR code');
+  await pressButton(newPhone, 'I already use Mensio');
+  await pressButton(newPhone, /^Join another device/);
+  await pressButton(newPhone, 'Scan the QR code');
   await syncNow(newPhone);
 }
 
@@ -52,17 +45,15 @@ test('two paired phones hold the same data', async ({ page, secondPage }) => {
 
   await test.step('a day arrives', async () => {
     await openTab(secondPage, 'Today');
-    await expect(secondPage.getByRole('textbox', { name: 'Hours for Teaching' })).toHaveValue(
-      '5.5',
-    );
+    await expect(getField(secondPage, 'Hours for Teaching')).toHaveValue('5.5');
   });
   await test.step('a receipt arrives with its image', async () => {
     await openTab(secondPage, 'Receipts');
-    await clickButton(secondPage, /^Gare Centrale/);
+    await pressButton(secondPage, /^Gare Centrale/);
     await expect(secondPage.getByRole('button', { name: 'Enlarge photo' })).toBeVisible();
   });
   await test.step('a deletion reaches the first phone', async () => {
-    await clickButton(secondPage, /^Delete/);
+    await pressButton(secondPage, /^Delete/);
     await secondPage.getByRole('dialog').getByRole('button', { name: 'Delete' }).click();
     await syncNow(secondPage);
     await syncNow(page);
@@ -72,7 +63,7 @@ test('two paired phones hold the same data', async ({ page, secondPage }) => {
   });
   await test.step('an archive arrives', async () => {
     await openTab(secondPage, 'Month');
-    await clickButton(secondPage, 'Previous month');
+    await pressButton(secondPage, 'Previous month');
     await expect(secondPage.getByRole('button', { name: /February.* is archived/ })).toBeVisible();
   });
   await test.step("the first phone's rates are intact", async () => {
