@@ -84,6 +84,20 @@ describe('allowance and rates', () => {
 });
 
 describe('rate periods', () => {
+  it('keeps the rates of earlier entries when the current period is edited', async () => {
+    const context = await renderSetting(/^Rate periods/, WITH_FEBRUARY_DAY);
+
+    await pressButton(/^Allowance and rates/);
+    await enterText('Daily allowance', '21');
+    await pressButton('Save');
+    await pressButton('Apply');
+
+    expect(await listStoredRecords(context, 'ratePeriod')).toMatchObject([
+      { startMonth: '0000-01', dailyAllowance: 1850 },
+      { startMonth: '2027-03', dailyAllowance: 2100 },
+    ]);
+  });
+
   it('edits an added period without changing the one before it', async () => {
     const context = await renderSetting(/^Rate periods/, { ratePeriod: [FIRST_PERIOD] });
     await pressButton('Add a period');

@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { Keyboard } from 'react-native';
-import { getPeriodRange, type MonthRange } from '../../domain/rates/MonthRange';
+import { getPeriodRange, isMonthInRange, type MonthRange } from '../../domain/rates/MonthRange';
 import { pickChangedRates, type RateChanges } from '../../domain/rates/RateChanges';
 import type { RatePeriod } from '../../domain/rates/RatePeriod';
 import { useAppSelector } from '../../hooks/useAppStore';
@@ -37,7 +37,10 @@ export function useRateEditor(params: RateEditorParams): RateEditor {
   const periodRange = params && getPeriodRange(ratePeriods, params.startMonth);
 
   async function chooseRange(changes: RateChanges): Promise<MonthRange | null> {
-    const result = await planChanges(currentMonth, changes);
+    if (periodRange && !isMonthInRange(currentMonth, periodRange)) {
+      return periodRange;
+    }
+    const result = await planChanges(currentMonth, changes, periodRange);
     if (!result.isSuccess) {
       return null;
     }
@@ -58,7 +61,7 @@ export function useRateEditor(params: RateEditorParams): RateEditor {
     if (Object.keys(changes).length === 0) {
       return true;
     }
-    const range = periodRange ?? (await chooseRange(changes));
+    const range = await chooseRange(changes);
     return range !== null && (await saveChanges(range, changes)).isSuccess;
   }
 

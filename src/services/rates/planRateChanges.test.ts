@@ -5,16 +5,18 @@ import {
   createReceiptFixture,
 } from '../../../test/support/fixtures';
 import { seedRecords, type SeedRecords } from '../../../test/support/seedRecords';
+import type { MonthRange } from '../../domain/rates/MonthRange';
 import type { RateChanges } from '../../domain/rates/RateChanges';
 import { planRateChanges } from './planRateChanges';
 
 async function planJuneChanges(
   records: SeedRecords,
   changes: RateChanges = { dailyAllowance: 2500 },
+  periodRange?: MonthRange,
 ) {
   const context = await createTestContext();
   await seedRecords(context, records);
-  return planRateChanges(context, '2027-06', changes);
+  return planRateChanges(context, '2027-06', changes, periodRange);
 }
 
 it.each<[string, boolean, SeedRecords]>([
@@ -61,6 +63,14 @@ describe('with BGN until 2025, an allowance from April and another from Septembe
     const plan = await planJuneChanges({ ratePeriod }, { pctBooks: 50 });
 
     expect(plan.correctionRange).toEqual({ startMonth: '2026-01', endMonth: null });
+  });
+
+  it('confines a correction to the period that the user opened', async () => {
+    const periodRange = { startMonth: '2027-04', endMonth: '2027-08' };
+
+    const plan = await planJuneChanges({ ratePeriod }, { pctBooks: 50 }, periodRange);
+
+    expect(plan.correctionRange).toEqual(periodRange);
   });
 
   it.each([

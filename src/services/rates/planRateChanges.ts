@@ -20,15 +20,19 @@ export interface RateChangePlan {
   isInitialSetup: boolean;
 }
 
-/** Describes the ways to apply `changes` to the rates of `currentMonth`. It writes nothing. */
+/**
+ * Describes the ways to apply `changes` to the rates of `currentMonth`. It writes nothing.
+ * `periodRange` confines the changes to one period, which contains `currentMonth`.
+ */
 export function planRateChanges(
   { database }: ServiceContext,
   currentMonth: IsoMonth,
   changes: RateChanges,
+  periodRange?: MonthRange,
 ): Promise<RateChangePlan> {
   return database.read(async (session) => {
     const ratePeriods = await listRecords(session, 'ratePeriod');
-    const correctionRange = findCorrectionRange(ratePeriods, currentMonth, changes);
+    const correctionRange = periodRange ?? findCorrectionRange(ratePeriods, currentMonth, changes);
     const { startMonth, endMonth } = correctionRange;
     return {
       correctionRange,
