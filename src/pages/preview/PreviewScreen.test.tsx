@@ -4,6 +4,7 @@ import { createTestContext, type TestContext } from '../../../test/support/creat
 import {
   createDayEntryFixture,
   createMonthArchiveFixture,
+  createRatePeriodFixture,
   createReceiptFixture,
 } from '../../../test/support/fixtures';
 import {
@@ -102,7 +103,7 @@ describe('report', () => {
 describe('warnings', () => {
   it.each([
     [/1 unchecked day/, { date: '2027-03-16', status: 'draft' }, 'Tuesday'],
-    [/No mileage rate/, { km: 42 }, 'Mileage'],
+    [/No mileage rate/, { km: 42 }, 'Mileage rates'],
     [/No allowance amount/, { allowance: true }, 'Allowance and rates'],
     [/Add your name/, {}, 'Report details'],
   ])('leads from %s to the screen concerned', async (warning, dayFields, expectedHeading) => {
@@ -112,6 +113,23 @@ describe('warnings', () => {
     await pressButton(warning);
 
     expect(await screen.findByRole('heading', { name: expectedHeading })).toBeOnTheScreen();
+  });
+
+  it.each([
+    [/No mileage rate/, { km: 42 }],
+    [/No allowance amount/, { allowance: true }],
+  ])('leads from %s to the rate period of the report month', async (warning, dayFields) => {
+    const records = {
+      dayEntry: [createDayEntryFixture({ date: '2027-02-10', status: 'checked', ...dayFields })],
+      ratePeriod: [createRatePeriodFixture({ startMonth: '2027-03' })],
+    };
+    await renderApp(records);
+    await openTab('Preview');
+    await pressButton('Previous month');
+
+    await pressButton(warning);
+
+    expect(await screen.findByText('Until February 2027')).toBeOnTheScreen();
   });
 
   it('leads from several unchecked days to their list', async () => {

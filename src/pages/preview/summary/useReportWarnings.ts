@@ -22,7 +22,7 @@ type ReceiptWarningKind = 'unconfirmedReceipts' | 'receiptsWithoutFile' | 'forei
 export function useReportWarnings(report: MonthlyReport): ReportWarning[] {
   const { t } = useLocalization();
   const navigation = useAppNavigation();
-  const { month, allowance, mileage, warnings } = report;
+  const { month, rates, allowance, mileage, warnings } = report;
 
   function findDaysWarning(): ReportWarning | null {
     const [date] = warnings.uncheckedDates;
@@ -61,13 +61,13 @@ export function useReportWarnings(report: MonthlyReport): ReportWarning[] {
   function createRateWarning(
     kind: 'noTiers' | 'noAllowanceRate',
     icon: Icon,
-    routeName: 'Mileage' | 'Reimbursement',
+    routeName: 'MileageTiers' | 'Reimbursement',
   ): ReportWarning {
     return {
       icon,
       title: t(`preview.warnings.${kind}`),
       hint: t(`preview.warnings.${kind}Hint`),
-      openTarget: () => navigation.navigate(routeName),
+      openTarget: () => navigation.navigate(routeName, { startMonth: rates.startMonth }),
     };
   }
 
@@ -76,7 +76,7 @@ export function useReportWarnings(report: MonthlyReport): ReportWarning[] {
   return [
     findDaysWarning(),
     findReceiptsWarning('unconfirmedReceipts', Receipt1, warnings.unconfirmedReceiptIds),
-    lacksTiers ? createRateWarning('noTiers', Car, 'Mileage') : null,
+    lacksTiers ? createRateWarning('noTiers', Car, 'MileageTiers') : null,
     lacksAllowanceRate ? createRateWarning('noAllowanceRate', Coffee, 'Reimbursement') : null,
     findReceiptsWarning('receiptsWithoutFile', Paperclip2, warnings.receiptIdsWithoutFile),
     findReceiptsWarning('foreignInvoices', MoneyChange, warnings.foreignInvoiceReceiptIds),
