@@ -2,8 +2,8 @@ import type { CurrencyCode } from '../money/Cents';
 import type { Receipt } from '../receipt/Receipt';
 
 /**
- * Returns whether `receipt` counts in the total of a month claimed in `monthCurrency`. Sync or a
- * restore can deliver a receipt that was confirmed in another currency: it needs review again.
+ * Returns whether `receipt` counts in the total of a month claimed in `monthCurrency`. A receipt
+ * confirmed in another currency needs review, although its stored `status` stays `confirmed`.
  */
 export function isReceiptConfirmed(
   receipt: Pick<Receipt, 'status' | 'claimCurrency'>,

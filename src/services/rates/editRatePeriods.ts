@@ -1,26 +1,10 @@
 import type { IsoMonth } from '../../domain/calendar/IsoMonth';
-import { getPeriodRange, type MonthRange } from '../../domain/rates/MonthRange';
+import type { MonthRange } from '../../domain/rates/MonthRange';
 import { applyRateChanges, type RateChanges } from '../../domain/rates/RateChanges';
 import { FIRST_PERIOD_START_MONTH } from '../../domain/rates/RatePeriod';
-import type { Transaction } from '../../infrastructure/database/Database';
 import { listRecords } from '../../infrastructure/database/readRecords';
-import { listArchivedMonths } from '../../infrastructure/database/repositories/monthRepository';
-import { listReceiptsInOtherCurrency } from '../../infrastructure/database/repositories/rateRepository';
 import { deleteRecord, saveRecord } from '../../infrastructure/database/writeRecords';
 import type { ServiceContext } from '../ServiceContext';
-
-/** Sets to `needsReview` each receipt whose open month no longer has its `claimCurrency`. */
-async function resetReceiptsInOtherCurrency(transaction: Transaction): Promise<void> {
-  const ratePeriods = await listRecords(transaction, 'ratePeriod');
-  const archivedMonths = await listArchivedMonths(transaction);
-  for (const { startMonth, currency } of ratePeriods) {
-    const range = getPeriodRange(ratePeriods, startMonth);
-    const receipts = await listReceiptsInOtherCurrency(transaction, range, currency);
-    for (const receipt of receipts.filter(({ month }) => !archivedMonths.includes(month))) {
-      await saveRecord(transaction, 'receipt', { ...receipt, status: 'needsReview' });
-    }
-  }
-}
 
 export function saveRateChanges(
   { database }: ServiceContext,
@@ -31,9 +15,6 @@ export function saveRateChanges(
     const ratePeriods = await listRecords(transaction, 'ratePeriod');
     for (const period of applyRateChanges(ratePeriods, range, changes)) {
       await saveRecord(transaction, 'ratePeriod', period);
-    }
-    if (changes.currency) {
-      await resetReceiptsInOtherCurrency(transaction);
     }
   });
 }
@@ -53,6 +34,5 @@ export function deleteRatePeriod(
       throw new RangeError(`startMonth must be later than ${FIRST_PERIOD_START_MONTH}`);
     }
     await deleteRecord(transaction, 'ratePeriod', startMonth);
-    await resetReceiptsInOtherCurrency(transaction);
   });
 }

@@ -1,8 +1,5 @@
-import { and, eq, gte, lt, lte, ne } from 'drizzle-orm';
+import { and, gte, lt } from 'drizzle-orm';
 import type { IsoMonth } from '../../../domain/calendar/IsoMonth';
-import type { CurrencyCode } from '../../../domain/money/Cents';
-import type { MonthRange } from '../../../domain/rates/MonthRange';
-import type { Receipt } from '../../../domain/receipt/Receipt';
 import type { Session } from '../Database';
 import { listRecords } from '../readRecords';
 import { dayEntries, receipts } from '../schema';
@@ -22,20 +19,4 @@ export async function hasEntriesBetween(
     limit: 1,
   });
   return day !== undefined || receipt !== undefined;
-}
-
-/** Returns the receipts of `range` that were confirmed in a currency other than `currency`. */
-export function listReceiptsInOtherCurrency(
-  session: Session,
-  { startMonth, endMonth }: MonthRange,
-  currency: CurrencyCode,
-): Promise<Receipt[]> {
-  return listRecords(session, 'receipt', {
-    where: and(
-      gte(receipts.month, startMonth),
-      endMonth === null ? undefined : lte(receipts.month, endMonth),
-      eq(receipts.status, 'confirmed'),
-      ne(receipts.claimCurrency, currency),
-    ),
-  });
 }
