@@ -2,6 +2,7 @@ import type { ArchiveSummary } from '../archive/MonthArchive';
 import { toIsoMonth, type IsoMonth } from '../calendar/IsoMonth';
 import { calculateYearMileage, type YearMileageInput } from '../mileage/calculateYearMileage';
 import type { Cents } from '../money/Cents';
+import { sumByCurrency } from '../money/sumByCurrency';
 import { getRatePeriod } from '../rates/RatePeriod';
 import type { Receipt } from '../receipt/Receipt';
 import { sumNumbers } from '../sumNumbers';
@@ -54,14 +55,6 @@ function summarizeMonth(
   const allowanceAmount = (dayTotals?.allowanceDayCount ?? 0) * dailyAllowance;
   const grandTotal = allowanceAmount + mileageAmount + sumNumbers(claimedAmounts);
   return { ...activity, month, isArchived: false, currency, grandTotal };
-}
-
-function sumByCurrency(months: MonthSummary[]): YearSummary['grandTotals'] {
-  const amounts = new Map<string, Cents>();
-  for (const { currency, grandTotal } of months) {
-    amounts.set(currency, (amounts.get(currency) ?? 0) + grandTotal);
-  }
-  return [...amounts].map(([currency, amount]) => ({ currency, amount }));
 }
 
 export function buildYearSummary(input: YearSummaryInput): YearSummary {
