@@ -3,6 +3,7 @@ import ArrowRight2 from 'iconsax-react-nativejs/dist/cjs/ArrowRight2';
 import type { ReactNode } from 'react';
 import { AppText } from '../../components/AppText';
 import { IconButton } from '../../components/IconButton';
+import { LiveRegion } from '../../components/LiveRegion';
 import { Row } from '../../components/Stack';
 import { shiftMonth, type IsoMonth } from '../../domain/calendar/IsoMonth';
 import type { MonthRange } from '../../domain/rates/MonthRange';
@@ -26,9 +27,11 @@ export function MonthStepper({ month, range, onChange }: MonthStepperProps): Rea
         isDisabled={month === range?.startMonth}
         onPress={() => onChange(shiftMonth(month, -1))}
       />
-      <AppText variant="button" align="center" aria-live="polite" isFlexible>
-        {capitalizeFirstLetter(formatMonth(month, 'withYear'))}
-      </AppText>
+      <LiveRegion isFlexible>
+        <AppText variant="button" align="center">
+          {capitalizeFirstLetter(formatMonth(month, 'withYear'))}
+        </AppText>
+      </LiveRegion>
       <IconButton
         icon={ArrowRight2}
         label={t('common.actions.nextMonth')}
