@@ -25,3 +25,9 @@ export type ArchiveSummary = Pick<
   MonthArchive,
   'month' | 'closedAt' | 'currency' | 'grandTotal' | 'archivedAmount'
 >;
+
+/** A receipt in the snapshot of the archived `month`. */
+export interface ArchivedClaim {
+  month: IsoMonth;
+  receiptId: string;
+}

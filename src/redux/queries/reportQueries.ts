@@ -1,8 +1,9 @@
-import type { ArchiveSummary } from '../../domain/archive/MonthArchive';
+import type { ArchivedClaim, ArchiveSummary } from '../../domain/archive/MonthArchive';
 import type { IsoMonth } from '../../domain/calendar/IsoMonth';
 import type { YearSummary } from '../../domain/report/YearSummary';
 import type { ChangeTopic } from '../../infrastructure/database/Database';
 import { listArchives } from '../../services/archives/listArchives';
+import { findDuplicateClaim, type MonthClaims } from '../../services/report/duplicateClaims';
 import { loadReportPreview, type ReportPreview } from '../../services/report/loadReportPreview';
 import { loadYearSummary } from '../../services/report/loadYearSummary';
 import { databaseApi } from '../databaseApi';
@@ -23,20 +24,29 @@ const NAME_TOPICS: ChangeTopic[] = [
   'deviceSetting',
 ];
 
-export const { useReportPreviewQuery, useYearSummaryQuery, useArchivesQuery } =
-  databaseApi.injectEndpoints({
-    endpoints: (build) => ({
-      reportPreview: build.query<ReportPreview | null, IsoMonth>({
-        query: (month) => (context) => loadReportPreview(context, month),
-        providesTags: [...AMOUNT_TOPICS, ...NAME_TOPICS],
-      }),
-      yearSummary: build.query<YearSummary, number>({
-        query: (year) => (context) => loadYearSummary(context, year),
-        providesTags: AMOUNT_TOPICS,
-      }),
-      archives: build.query<ArchiveSummary[], void>({
-        query: () => listArchives,
-        providesTags: ['monthArchive'],
-      }),
+export const {
+  useReportPreviewQuery,
+  useDuplicateClaimQuery,
+  useYearSummaryQuery,
+  useArchivesQuery,
+} = databaseApi.injectEndpoints({
+  endpoints: (build) => ({
+    reportPreview: build.query<ReportPreview | null, IsoMonth>({
+      query: (month) => (context) => loadReportPreview(context, month),
+      providesTags: [...AMOUNT_TOPICS, ...NAME_TOPICS],
     }),
-  });
+    // Apart from reportPreview, which must not wait for a search through every snapshot.
+    duplicateClaim: build.query<ArchivedClaim | null, MonthClaims>({
+      query: (claims) => (context) => findDuplicateClaim(context, claims),
+      providesTags: ['monthArchive'],
+    }),
+    yearSummary: build.query<YearSummary, number>({
+      query: (year) => (context) => loadYearSummary(context, year),
+      providesTags: AMOUNT_TOPICS,
+    }),
+    archives: build.query<ArchiveSummary[], void>({
+      query: () => listArchives,
+      providesTags: ['monthArchive'],
+    }),
+  }),
+});

@@ -5,6 +5,7 @@ import { LocalizedError } from '../LocalizedError';
 import { throwIfCancelled, type ProgressOptions } from '../Progress';
 import type { ServiceContext } from '../ServiceContext';
 import { loadLocalization } from '../preferences/preferences';
+import { assertNoDuplicateClaim } from '../report/duplicateClaims';
 import { downloadMissingFiles } from '../sync/downloadMissingFiles';
 import { buildReportCsv } from './buildReportCsv';
 import { createFileAtomically } from './createFileAtomically';
@@ -47,6 +48,7 @@ export async function writeReportZip(
 ): Promise<void> {
   const { fileStorage, clock } = context.adapters;
   assertReceiptsConfirmed(report);
+  await assertNoDuplicateClaim(context, report);
   await downloadMissingFiles(context, listReceiptPaths(report), options);
   const localization = await loadLocalization(context);
   const receiptEntries = await listReceiptEntries(context, report, localization);

@@ -1,5 +1,9 @@
-import { and, between, desc, eq, isNull } from 'drizzle-orm';
-import type { ArchiveSummary, MonthArchive } from '../../../domain/archive/MonthArchive';
+import { and, between, desc, eq, inArray, isNull, ne, sql } from 'drizzle-orm';
+import type {
+  ArchivedClaim,
+  ArchiveSummary,
+  MonthArchive,
+} from '../../../domain/archive/MonthArchive';
 import type { IsoMonth } from '../../../domain/calendar/IsoMonth';
 import type { Session } from '../Database';
 import { findRecord } from '../readRecords';
@@ -23,4 +27,23 @@ export function listArchiveSummaries(session: Session, year?: number): Promise<A
     .from(monthArchives)
     .where(and(isInYear, eq(state, 'archived'), isNull(deletedAt)))
     .orderBy(desc(month));
+}
+
+/** Returns the receipts among `receiptIds` that a month other than `excludedMonth` archived. */
+export function listArchivedClaims(
+  session: Session,
+  receiptIds: string[],
+  excludedMonth: IsoMonth,
+): Promise<ArchivedClaim[]> {
+  const { month, snapshotJson, state, deletedAt } = monthArchives;
+  const receiptId = sql<string>`json_extract(line.value, '$.id')`;
+  return session.orm
+    .select({ month, receiptId })
+    .from(monthArchives)
+    .innerJoin(
+      sql`json_each(${snapshotJson}, '$.receipts') as line`,
+      inArray(receiptId, receiptIds),
+    )
+    .where(and(ne(month, excludedMonth), eq(state, 'archived'), isNull(deletedAt)))
+    .orderBy(month);
 }
