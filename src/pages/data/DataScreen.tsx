@@ -39,17 +39,9 @@ export function DataScreen(): ReactNode {
     }
   }
 
-  const header = <BackHeader title={t('backup.data.title')} />;
-  if (!overview) {
-    return (
-      <Screen header={header}>
-        <LoadingState />
-      </Screen>
-    );
-  }
   return (
     <Screen
-      header={header}
+      header={<BackHeader title={t('backup.data.title')} />}
       footer={
         <Button
           label={t('backup.data.backUp')}
@@ -65,14 +57,20 @@ export function DataScreen(): ReactNode {
           message={t('backup.data.missingFilesHint')}
         />
       )}
-      <BackupTimeCard
-        label={t('backup.data.lastBackup')}
-        time={overview.lastBackupAt}
-        message={t('backup.data.explanation')}
-      />
-      <Section title={t('backup.data.onThisPhone')}>
-        <DataCountsCard counts={overview} />
-      </Section>
+      {overview ? (
+        <>
+          <BackupTimeCard
+            label={t('backup.data.lastBackup')}
+            time={overview.lastBackupAt}
+            message={t('backup.data.explanation')}
+          />
+          <Section title={t('backup.data.onThisPhone')}>
+            <DataCountsCard counts={overview} />
+          </Section>
+        </>
+      ) : (
+        <LoadingState />
+      )}
       <ListCard>
         <ListRow
           icon={ImportCurve}

@@ -30,7 +30,7 @@ it('keeps only the latest backup, named after its date', async () => {
 
   await createBackup(phone);
 
-  expect(await phone.adapters.fileStorage.listFileNames('file:///cache/backups')).toEqual([
+  expect(await phone.adapters.fileStorage.listFileNames('file:///cache/exports/backups')).toEqual([
     'Mensio-backup-2027-04-01.mensio',
   ]);
 });

@@ -6,6 +6,7 @@ import { listReferencedPaths } from '../../infrastructure/database/repositories/
 import type { FileStorage } from '../../infrastructure/device/fileStorage/FileStorage';
 import type { ProgressOptions } from '../Progress';
 import type { ServiceContext } from '../ServiceContext';
+import { EXPORTS_DIRECTORY } from '../export/createFileAtomically';
 import { downloadMissingFiles } from '../sync/downloadMissingFiles';
 import { addRecordPages } from './addRecordPages';
 import { assertFreeSpace } from './assertFreeSpace';
@@ -14,8 +15,8 @@ import { createStepReporter } from './createStepReporter';
 import { readStoredFileSizes } from './readStoredFileSizes';
 import { writeBackupFile, type AddContent } from './writeBackupFile';
 
-/** The subdirectory of the cache that holds the latest backup. */
-const BACKUPS_DIRECTORY = 'backups';
+/** The subdirectory of the cache that holds the latest backup until the next launch. */
+const BACKUPS_DIRECTORY = `${EXPORTS_DIRECTORY}/backups`;
 
 export interface CreatedBackup {
   uri: string;

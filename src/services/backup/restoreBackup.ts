@@ -1,11 +1,11 @@
 import { updateDeviceSetting } from '../../infrastructure/database/deviceSettings';
-import { listReferencedPaths } from '../../infrastructure/database/repositories/fileRepository';
 import { removeUploadedPath } from '../../infrastructure/database/repositories/syncRepository';
 import type { ProgressOptions } from '../Progress';
 import type { ServiceContext } from '../ServiceContext';
 import { createFileAtomically } from '../export/createFileAtomically';
 import { discardFile } from '../export/discardFile';
 import { PREFERENCES_SETTING } from '../preferences/preferences';
+import { deleteOrphanedFiles } from '../startup/createFileCleanup';
 import { createStepReporter } from './createStepReporter';
 import { mergeBackupRecords } from './mergeBackupRecords';
 import { readBackupFile, type BackupReader } from './readBackupFile';
@@ -16,24 +16,12 @@ interface RestoreOptions extends ProgressOptions {
   restoresDeletedRecords?: boolean;
 }
 
-async function discardStoredFiles({ adapters }: ServiceContext, paths: string[]): Promise<void> {
-  for (const path of paths) {
-    await discardFile(adapters, adapters.fileStorage.getDocumentUri(path));
-  }
-}
-
-async function discardUnreferencedFiles(context: ServiceContext, paths: string[]): Promise<void> {
-  const referencedPaths = new Set(await context.database.read(listReferencedPaths));
-  const unreferencedPaths = paths.filter((path) => !referencedPaths.has(path));
-  await discardStoredFiles(context, unreferencedPaths);
-}
-
-/** Stores the files before the rows, so that no row lacks its file. Returns the written paths. */
+/** Stores the files before the rows, so that no row lacks its file. */
 async function writeFilesAndRecords(
   context: ServiceContext,
   reader: BackupReader,
   { restoresDeletedRecords = false, ...progressOptions }: RestoreOptions,
-): Promise<string[]> {
+): Promise<void> {
   const { fileStorage } = context.adapters;
   const { files, recordPages } = reader.manifest;
   const paths = files.map((file) => file.path);
@@ -58,28 +46,24 @@ async function writeFilesAndRecords(
       await mergeBackupRecords(transaction, reader, { restoresDeletedRecords, reportStep });
       await updateDeviceSetting(transaction, PREFERENCES_SETTING, { isOnboarded: true });
     });
-    return writtenPaths;
   } catch (error) {
-    await discardStoredFiles(context, writtenPaths);
+    for (const path of writtenPaths) {
+      await discardFile(context.adapters, fileStorage.getDocumentUri(path));
+    }
     throw error;
   }
 }
 
 /** Merges the backup at `uri` into this device and ends onboarding. A failure changes nothing. */
-export function restoreBackup(
+export async function restoreBackup(
   context: ServiceContext,
   uri: string,
   options: RestoreOptions = {},
 ): Promise<void> {
   const { database, adapters } = context;
-  return database.storedFilesMutex.runExclusive(async () => {
-    const previousPaths = await database.read(listReferencedPaths);
-    const writtenPaths = await readBackupFile(adapters, uri, (reader) =>
-      writeFilesAndRecords(context, reader, options),
-    );
-    // The version of a record that lost the merge, on either side, can leave a file behind.
-    await discardUnreferencedFiles(context, [...previousPaths, ...writtenPaths]).catch(
-      adapters.crashReporter.captureError,
-    );
-  });
+  await database.storedFilesMutex.runExclusive(() =>
+    readBackupFile(adapters, uri, (reader) => writeFilesAndRecords(context, reader, options)),
+  );
+  // The version of a record that lost the merge, on either side, can leave a file behind.
+  await deleteOrphanedFiles(context).catch(adapters.crashReporter.captureError);
 }
