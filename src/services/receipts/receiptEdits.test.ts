@@ -11,6 +11,7 @@ import {
 } from '../../../test/support/receiptFixtures';
 import { seedRecords } from '../../../test/support/seedRecords';
 import { createEmptyReceipt } from '../../domain/receipt/createEmptyReceipt';
+import { loadMonthlyReport } from '../report/loadMonthlyReport';
 import { confirmExpense, confirmReceipt } from './confirmReceipt';
 import { deleteReceipt } from './deleteReceipt';
 import { loadReceipt } from './loadReceipts';
@@ -83,7 +84,18 @@ describe('moveReceipt', () => {
 
     await moveReceipt(context, RECEIPT.id, '2027-04');
 
-    expect(await loadReceipt(context, RECEIPT.id)).toMatchObject({ status: 'needsReview' });
+    const { receipts } = await loadMonthlyReport(context, '2027-04');
+    expect(receipts).toMatchObject([{ status: 'needsReview' }]);
+  });
+
+  it('counts the receipt again when it returns from a month in another currency', async () => {
+    const ratePeriod = createRatePeriodFixture({ startMonth: '2027-04', currency: 'CHF' });
+    await seedRecords(context, { ratePeriod: [ratePeriod] });
+
+    await moveReceipt(context, RECEIPT.id, '2027-04');
+    await moveReceipt(context, RECEIPT.id, '2027-03');
+
+    expect((await loadMonthlyReport(context, '2027-03')).grandTotal).toBe(2000);
   });
 
   it('refuses an archived destination', async () => {
