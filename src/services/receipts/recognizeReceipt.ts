@@ -5,7 +5,7 @@ import { suggestReceiptFields } from '../../domain/recognition/suggestReceiptFie
 import { findRecord, listRecords } from '../../infrastructure/database/readRecords';
 import { listArchivedMonths } from '../../infrastructure/database/repositories/monthRepository';
 import type { PendingReceipt } from '../../infrastructure/database/repositories/receiptRepository';
-import { saveRecord } from '../../infrastructure/database/writeRecords';
+import { saveRecord, toAutomaticWrite } from '../../infrastructure/database/writeRecords';
 import type { DeviceAdapters } from '../../infrastructure/device/DeviceAdapters';
 import type { ServiceContext } from '../ServiceContext';
 import { loadPreferences } from '../preferences/preferences';
@@ -69,6 +69,7 @@ export async function recognizeReceipt(
       region: adapters.localeProvider.getDeviceLocale().regionCode,
     });
     const rules = await readClaimRules(transaction, receipt.month);
-    await saveRecord(transaction, 'receipt', applySuggestion(receipt, suggestion, rules));
+    const recognizedReceipt = applySuggestion(receipt, suggestion, rules);
+    await saveRecord(toAutomaticWrite(transaction), 'receipt', recognizedReceipt);
   });
 }

@@ -1,4 +1,4 @@
-import { saveRecord } from '../../infrastructure/database/writeRecords';
+import { saveRecord, toAutomaticWrite } from '../../infrastructure/database/writeRecords';
 import type { ServiceContext } from '../ServiceContext';
 import { readEditableReceipt } from './receiptGuards';
 
@@ -7,7 +7,8 @@ export function retryRecognition({ database }: ServiceContext, receiptId: string
   return database.write(async (transaction) => {
     const receipt = await readEditableReceipt(transaction, receiptId);
     if (receipt.status === 'needsReview') {
-      await saveRecord(transaction, 'receipt', { ...receipt, status: 'pending' });
+      // A retry carries no user input, so it must not outrank an edit on another device.
+      await saveRecord(toAutomaticWrite(transaction), 'receipt', { ...receipt, status: 'pending' });
     }
   });
 }
