@@ -2,6 +2,7 @@ import type { BackgroundTask } from './BackgroundTask';
 import type { ServiceContext } from './ServiceContext';
 import { createRecognitionQueue } from './receipts/createRecognitionQueue';
 import { createReminderScheduler } from './reminders/createReminderScheduler';
+import { createFileCleanup } from './startup/createFileCleanup';
 import type { SyncScheduler } from './sync/SyncScheduler';
 import { createSyncScheduler } from './sync/createSyncScheduler';
 import { createWatchLink } from './watch/createWatchLink';
@@ -19,6 +20,7 @@ export function createAppServices(context: ServiceContext): AppServices {
     syncScheduler,
     createWatchLink(context),
     createReminderScheduler(context),
+    createFileCleanup(context),
   ];
   return { ...context, syncScheduler, backgroundTasks };
 }

@@ -17,11 +17,14 @@ export async function storeReceiptFile(
   file: TemporaryFile,
   writeRow: (transaction: Transaction, imagePath: string) => Promise<void>,
 ): Promise<void> {
-  const { cryptography, fileStorage } = context.adapters;
+  const { adapters, database } = context;
+  const { cryptography, fileStorage } = adapters;
   const imagePath = createReceiptPath(cryptography.createUuid(), file.extension);
   try {
-    await fileStorage.moveFile(file.uri, fileStorage.getDocumentUri(imagePath));
-    await context.database.write((transaction) => writeRow(transaction, imagePath));
+    await database.storedFilesMutex.runExclusive(async () => {
+      await fileStorage.moveFile(file.uri, fileStorage.getDocumentUri(imagePath));
+      await database.write((transaction) => writeRow(transaction, imagePath));
+    });
   } catch (error) {
     await deleteTemporaryFile(context, file.uri);
     await deleteFileIfUnreferenced(context, imagePath);

@@ -4,7 +4,7 @@ import { createMonthArchiveFixture, createReceiptFixture } from '../../../test/s
 import { seedRecords } from '../../../test/support/seedRecords';
 import { archiveMonth } from '../archives/archiveMonth';
 import { importReceipt } from '../receipts/importReceipt';
-import { deleteOrphanedFiles } from './createFileCleanup';
+import { createFileCleanup, deleteOrphanedFiles } from './createFileCleanup';
 
 function listFileNames({ adapters: { fileStorage } }, directory) {
   return fileStorage.listFileNames(fileStorage.getDocumentUri(directory));
@@ -52,4 +52,38 @@ it.each([
   await cleanup;
 
   expect(await listFileNames(context, directory)).toHaveLength(1);
+});
+
+describe('the exports directory', () => {
+  let context, task;
+
+  function writeExport() {
+    const { fileStorage } = context.adapters;
+    return fileStorage.writeBytes(fileStorage.getCacheUri('exports/a.partial'), new Uint8Array(1));
+  }
+
+  beforeEach(async () => {
+    context = await createTestContext();
+    task = createFileCleanup(context);
+  });
+
+  it('is deleted at launch', async () => {
+    await writeExport();
+
+    task.start();
+    await task.stop();
+
+    expect(context.adapters.fileStorage.files.size).toBe(0);
+  });
+
+  it('is kept when the task restarts', async () => {
+    task.start();
+    await task.stop();
+    await writeExport();
+
+    task.start();
+    await task.stop();
+
+    expect(context.adapters.fileStorage.files.size).toBe(1);
+  });
 });

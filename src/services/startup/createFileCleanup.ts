@@ -30,9 +30,11 @@ export function deleteOrphanedFiles({
 export function createFileCleanup(context: ServiceContext): BackgroundTask {
   const { crashReporter, fileStorage } = context.adapters;
   let timeout: ReturnType<typeof setTimeout> | undefined;
+  let exportsDeletion: Promise<void> | undefined;
   return {
     start() {
-      fileStorage
+      // Only once: later, the directory can hold an export or a backup that is being written.
+      exportsDeletion ??= fileStorage
         .deleteDirectory(fileStorage.getCacheUri(EXPORTS_DIRECTORY))
         .catch(crashReporter.captureError);
       timeout = setTimeout(
@@ -40,9 +42,10 @@ export function createFileCleanup(context: ServiceContext): BackgroundTask {
         LAUNCH_DELAY_MS,
       );
     },
-    stop() {
+    async stop() {
       clearTimeout(timeout);
-      return context.database.storedFilesMutex.waitForUnlock();
+      await exportsDeletion;
+      await context.database.storedFilesMutex.waitForUnlock();
     },
   };
 }
