@@ -3,6 +3,7 @@ import { createRatePeriodFixture, createReceiptFixture } from '../../../test/sup
 import { CONFIRMED_FIELDS, createSuggestionFixture } from '../../../test/support/receiptFixtures';
 import { listStoredRecords, seedRecords } from '../../../test/support/seedRecords';
 import { createEmptyReceipt } from '../../domain/receipt/createEmptyReceipt';
+import { deleteRecord } from '../../infrastructure/database/writeRecords';
 import { confirmExpense, confirmReceipt } from './confirmReceipt';
 import { loadReceipt } from './loadReceipts';
 
@@ -13,6 +14,10 @@ let context;
 beforeEach(async () => {
   context = await createTestContext();
 });
+
+function deleteCategory(id) {
+  return context.database.write((transaction) => deleteRecord(transaction, 'category', id));
+}
 
 describe('confirmReceipt', () => {
   beforeEach(() => {
@@ -63,6 +68,23 @@ describe('confirmReceipt', () => {
 
     const receipt = await loadReceipt(context, 'second');
     expect(receipt).toMatchObject({ merchant: 'Le Parc', categoryId: 'equipment' });
+  });
+
+  it('accepts a category that another device has deleted', async () => {
+    await deleteCategory('books');
+
+    await confirmReceipt(context, 'first', CONFIRMED_FIELDS);
+
+    expect(await loadReceipt(context, 'first')).toMatchObject({ status: 'confirmed' });
+  });
+
+  it('does not apply a correction whose category is hidden', async () => {
+    await confirmReceipt(context, 'first', CORRECTED_FIELDS);
+
+    await deleteCategory('equipment');
+
+    const { suggested } = await loadReceipt(context, 'second');
+    expect(suggested).toMatchObject({ categoryId: 'books', learnedFields: [] });
   });
 
   it('keeps a newer rule when only the amount of a confirmed receipt changes', async () => {

@@ -3,9 +3,10 @@ import type { Receipt, ReceiptSuggestion } from '../../domain/receipt/Receipt';
 import { applySuggestion } from '../../domain/receipt/applySuggestion';
 import { findCorrectionRule } from '../../domain/recognition/findCorrectionRule';
 import type { Session } from '../../infrastructure/database/Database';
-import { findRecord, listRecords } from '../../infrastructure/database/readRecords';
+import { findRecord } from '../../infrastructure/database/readRecords';
 import { listMonthReceipts } from '../../infrastructure/database/repositories/monthRepository';
 import type { ServiceContext } from '../ServiceContext';
+import { listActiveRules } from './correctionRules';
 import { readClaimRules } from './readClaimRules';
 
 export interface MonthReceipts {
@@ -24,8 +25,8 @@ async function applyCurrentRules(
   if (!receipts.some((receipt) => receipt.status === 'needsReview')) {
     return receipts;
   }
-  const correctionRules = await listRecords(session, 'correctionRule');
   const claimRules = await readClaimRules(session, month);
+  const correctionRules = await listActiveRules(session, claimRules.categories);
   return receipts.map((receipt) => {
     if (receipt.status !== 'needsReview' || !receipt.suggested) {
       return receipt;

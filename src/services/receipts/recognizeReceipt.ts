@@ -2,13 +2,14 @@ import { toIsoDate } from '../../domain/calendar/IsoDate';
 import { applySuggestion } from '../../domain/receipt/applySuggestion';
 import { isPdfPath } from '../../domain/receipt/receiptFiles';
 import { suggestReceiptFields } from '../../domain/recognition/suggestReceiptFields';
-import { findRecord, listRecords } from '../../infrastructure/database/readRecords';
+import { findRecord } from '../../infrastructure/database/readRecords';
 import { listArchivedMonths } from '../../infrastructure/database/repositories/monthRepository';
 import type { PendingReceipt } from '../../infrastructure/database/repositories/receiptRepository';
 import { saveRecord, toAutomaticWrite } from '../../infrastructure/database/writeRecords';
 import type { DeviceAdapters } from '../../infrastructure/device/DeviceAdapters';
 import type { ServiceContext } from '../ServiceContext';
 import { loadPreferences } from '../preferences/preferences';
+import { listActiveRules } from './correctionRules';
 import { readClaimRules } from './readClaimRules';
 
 interface FileContent {
@@ -61,15 +62,15 @@ export async function recognizeReceipt(
     if (!isUnchanged || (await listArchivedMonths(transaction)).includes(receipt.month)) {
       return;
     }
+    const claimRules = await readClaimRules(transaction, receipt.month);
     const suggestion = suggestReceiptFields({
       ...content,
-      correctionRules: await listRecords(transaction, 'correctionRule'),
+      correctionRules: await listActiveRules(transaction, claimRules.categories),
       today: toIsoDate(adapters.clock.getCurrentTime()),
       language,
       region: adapters.localeProvider.getDeviceLocale().regionCode,
     });
-    const rules = await readClaimRules(transaction, receipt.month);
-    const recognizedReceipt = applySuggestion(receipt, suggestion, rules);
+    const recognizedReceipt = applySuggestion(receipt, suggestion, claimRules);
     await saveRecord(toAutomaticWrite(transaction), 'receipt', recognizedReceipt);
   });
 }
