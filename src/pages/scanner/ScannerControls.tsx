@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Chip } from '../../components/Chip';
+import { LiveRegion } from '../../components/LiveRegion';
 import { Column, Row } from '../../components/Stack';
 import type { IsoMonth } from '../../domain/calendar/IsoMonth';
 import { useAdapters } from '../../hooks/useAdapters';
@@ -59,11 +60,13 @@ export function ScannerControls({
 
   return (
     <Column style={styles.controls}>
-      <AppText aria-live="polite" variant="label" align="center">
-        {receiptIds.length > 0
-          ? t('receipts.scanner.scannedCount', { count: receiptIds.length })
-          : t('receipts.scanner.hint')}
-      </AppText>
+      <LiveRegion>
+        <AppText variant="label" align="center">
+          {receiptIds.length > 0
+            ? t('receipts.scanner.scannedCount', { count: receiptIds.length })
+            : t('receipts.scanner.hint')}
+        </AppText>
+      </LiveRegion>
       <Row role="radiogroup" aria-label={t('receipts.scanner.mode')} justify="center" isWrapping>
         {SCAN_MODES.map((mode) => (
           <Chip
