@@ -10,6 +10,9 @@ import {
 } from 'expo-crypto';
 import type { Cipher, Cryptography } from './Cryptography';
 
+const NONCE_BYTE_COUNT = 12;
+const TAG_BYTE_COUNT = 16;
+
 async function createCipher(keyBytes: Uint8Array): Promise<Cipher> {
   const key = await AESEncryptionKey.import(keyBytes);
   return {
@@ -18,7 +21,10 @@ async function createCipher(keyBytes: Uint8Array): Promise<Cipher> {
       return sealedData.combined();
     },
     async decryptBytes(sealedMessage, additionalData) {
-      return aesDecryptAsync(AESSealedData.fromCombined(sealedMessage), key, { additionalData });
+      const sealedData = AESSealedData.fromCombined(sealedMessage);
+      const output = await aesDecryptAsync(sealedData, key, { additionalData });
+      // Android returns its whole output buffer, which older versions size to include the tag.
+      return output.subarray(0, sealedMessage.length - NONCE_BYTE_COUNT - TAG_BYTE_COUNT);
     },
   };
 }
