@@ -1,5 +1,5 @@
 import { StatusBar } from 'expo-status-bar';
-import { useMemo, type ReactNode } from 'react';
+import { useEffect, useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useColorScheme } from 'react-native';
 import type { Language } from '../domain/preferences/Language';
@@ -23,7 +23,7 @@ export function PreferencesProvider({
   appearance,
   children,
 }: PreferencesProviderProps): ReactNode {
-  const { localeProvider } = useAdapters();
+  const { localeProvider, systemUi } = useAdapters();
   const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
   const colorScheme = appearance === 'system' ? systemScheme : appearance;
   const { t } = useTranslation('translation', { i18n, lng: DEFAULT_LOCALES[language] });
@@ -31,6 +31,8 @@ export function PreferencesProvider({
     () => createLocalization(language, localeProvider.getDeviceLocale(), t),
     [language, localeProvider, t],
   );
+
+  useEffect(() => systemUi.setAppearance(appearance), [appearance, systemUi]);
 
   return (
     <LocalizationContext value={localization}>

@@ -66,6 +66,7 @@ export function createBrowserAdapters(): BrowserAdapters {
     },
     sharing: createDownloadSharing(fileStorage),
     sqlite: createBrowserSqlite(fileStorage),
+    systemUi: { setAppearance: () => undefined },
     watchBridge: createFakeWatchBridge(),
   };
 }

@@ -16,6 +16,7 @@ import type { Recognizer } from './recognizer/Recognizer';
 import type { SecureStorage } from './secureStorage/SecureStorage';
 import type { Sharing } from './sharing/Sharing';
 import type { Sqlite } from './sqlite/Sqlite';
+import type { SystemUi } from './systemUi/SystemUi';
 import type { WatchBridge } from './watchBridge/WatchBridge';
 
 export interface BuildConfiguration {
@@ -47,5 +48,6 @@ export interface DeviceAdapters {
   secureStorage: SecureStorage;
   sharing: Sharing;
   sqlite: Sqlite;
+  systemUi: SystemUi;
   watchBridge: WatchBridge;
 }

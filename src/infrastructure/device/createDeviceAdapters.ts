@@ -17,6 +17,7 @@ import { createExpoRecognizer } from './recognizer/createExpoRecognizer';
 import { createExpoSecureStorage } from './secureStorage/createExpoSecureStorage';
 import { createExpoSharing } from './sharing/createExpoSharing';
 import { createExpoSqlite } from './sqlite/createExpoSqlite';
+import { createNativeSystemUi } from './systemUi/createNativeSystemUi';
 import { createNativeWatchBridge } from './watchBridge/createNativeWatchBridge';
 
 export function createDeviceAdapters(): DeviceAdapters {
@@ -45,6 +46,7 @@ export function createDeviceAdapters(): DeviceAdapters {
     secureStorage: createExpoSecureStorage(),
     sharing: createExpoSharing(),
     sqlite: createExpoSqlite(),
+    systemUi: createNativeSystemUi(),
     watchBridge: createNativeWatchBridge(),
   };
 }

@@ -6,6 +6,7 @@ import type {
   PdfRenderer,
 } from '../../../src/infrastructure/device/pdfRenderer/PdfRenderer';
 import type { SharedFileType, Sharing } from '../../../src/infrastructure/device/sharing/Sharing';
+import type { SystemUi } from '../../../src/infrastructure/device/systemUi/SystemUi';
 import type { MemoryFileStorage } from './createMemoryFileStorage';
 import { createPdfBytes } from './fakeDocuments';
 
@@ -22,6 +23,7 @@ export interface RecordingAdapters {
   haptics: Haptics & { feedbackKinds: string[] };
   pdfRenderer: PdfRenderer & { documents: { html: string; pageSize: PageSize }[] };
   sharing: Sharing & { sharedFiles: SharedFile[] };
+  systemUi: SystemUi & { appearances: string[] };
 }
 
 export function createRecordingAdapters(fileStorage: MemoryFileStorage): RecordingAdapters {
@@ -49,6 +51,10 @@ export function createRecordingAdapters(fileStorage: MemoryFileStorage): Recordi
         const bytes = await fileStorage.readBytes(uri);
         adapters.sharing.sharedFiles.push({ uri, fileType, bytes });
       },
+    },
+    systemUi: {
+      appearances: [],
+      setAppearance: (appearance) => void adapters.systemUi.appearances.push(appearance),
     },
   };
   return adapters;
