@@ -1,3 +1,4 @@
+import { Directory } from 'expo-file-system';
 import { createMemoryFileStorage } from '../../../../test/support/adapters/createMemoryFileStorage';
 import { createExpoFileStorage } from './createExpoFileStorage';
 
@@ -90,4 +91,17 @@ describe.each([
     expect(await storage.getFileSize(cacheUri)).toBeNull();
     expect(await storage.getFileSize(documentUri)).toBe(1);
   });
+});
+
+it('continues clearCache after an entry that the system refuses to delete', async () => {
+  const storage = createExpoFileStorage();
+  const uris = ['Snapshots/a.ktx', 'exports/b.zip'].map(storage.getCacheUri);
+  await Promise.all(uris.map((uri) => storage.writeBytes(uri, Uint8Array.of(1))));
+  jest.spyOn(Directory.prototype, 'delete').mockImplementationOnce(() => {
+    throw new Error('EPERM');
+  });
+
+  await storage.clearCache();
+
+  expect(await Promise.all(uris.map(storage.getFileSize))).toEqual([1, null]);
 });

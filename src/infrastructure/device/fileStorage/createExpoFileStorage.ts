@@ -13,6 +13,16 @@ function deleteEntry(entry: File | Directory): void {
   }
 }
 
+async function clearCache(): Promise<void> {
+  for (const entry of Paths.cache.list()) {
+    try {
+      deleteEntry(entry);
+    } catch {
+      // iOS keeps entries of its own here, such as Snapshots, and refuses to delete them.
+    }
+  }
+}
+
 async function openWriter(uri: string): Promise<FileWriter> {
   const file = prepareDestination(uri);
   // iOS opens only a file that exists, and FileMode.WriteOnly does not truncate it.
@@ -49,6 +59,6 @@ export function createExpoFileStorage(): FileStorage {
       new File(sourceUri).move(prepareDestination(destinationUri), { overwrite: true }),
     deleteFile: async (uri) => deleteEntry(new File(uri)),
     deleteDirectory: async (directoryUri) => deleteEntry(new Directory(directoryUri)),
-    clearCache: async () => Paths.cache.list().forEach(deleteEntry),
+    clearCache,
   };
 }
