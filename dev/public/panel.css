@@ -41,15 +41,6 @@
   font-size: 13px;
 }
 
-.panel pre {
-  max-height: 140px;
-  padding: 10px;
-  overflow: auto;
-  border-radius: 12px;
-  background: var(--control);
-  font-size: 11px;
-}
-
 .panel button,
 .panel ::file-selector-button {
   min-height: 36px;
