@@ -1,5 +1,6 @@
 import { createFakeLocaleProvider } from '../../../test/support/adapters/createFakeLocaleProvider';
 import { createDayEntryFixture, createRatePeriodFixture } from '../../../test/support/fixtures';
+import { seedRecords } from '../../../test/support/seedRecords';
 import { createSyncDevice } from '../../../test/support/sync/createSyncDevice';
 import { pairDevices, syncInOrder } from '../../../test/support/sync/pairDevices';
 import {
@@ -92,6 +93,43 @@ describe('the first rate period', () => {
     await pairDevices(server.url, newPhone, oldPhone);
 
     expect(await syncAndReadPeriods()).toMatchObject(FRANCS_ON_BOTH);
+  });
+});
+
+describe('an allowance set on the joining phone', () => {
+  const ACCOUNT_PERIOD = createRatePeriodFixture({ currency: 'CHF', pctBooks: 50 });
+  const JOINING_PERIOD = createRatePeriodFixture({ currency: 'USD', dailyAllowance: 1500 });
+
+  beforeEach(() => {
+    newPhone.adapters.clock.advanceTime(60_000);
+    return newPhone.saveRecord('ratePeriod', JOINING_PERIOD);
+  });
+
+  it.each([
+    ['loses to edited rates without a day', [], ACCOUNT_PERIOD],
+    ['loses to edited rates with a day this month', ['2027-03-18'], ACCOUNT_PERIOD],
+    ['wins as the later edit with a day last month', ['2027-02-18'], JOINING_PERIOD],
+  ])('%s', async (_description, dates, expected) => {
+    await oldPhone.saveRecord('ratePeriod', ACCOUNT_PERIOD);
+    await seedRecords(newPhone, { dayEntry: dates.map((date) => createDayEntryFixture({ date })) });
+
+    await pairDevices(server.url, oldPhone, newPhone);
+
+    expect(await syncAndReadPeriods()).toEqual([expected, expected]);
+  });
+
+  it('loses to a default that the first phone’s days depend on', async () => {
+    await oldPhone.saveRecord('dayEntry', createDayEntryFixture());
+
+    await pairDevices(server.url, oldPhone, newPhone);
+
+    expect(await syncAndReadPeriods()).toMatchObject([{ currency: 'CHF' }, { currency: 'CHF' }]);
+  });
+
+  it('wins over an unused default', async () => {
+    await pairDevices(server.url, oldPhone, newPhone);
+
+    expect(await syncAndReadPeriods()).toEqual([JOINING_PERIOD, JOINING_PERIOD]);
   });
 });
 

@@ -6,6 +6,7 @@ import { deriveKeys } from '../../domain/sync/syncKeys';
 import { listReferencedPaths } from '../../infrastructure/database/repositories/fileRepository';
 import { LocalizedError } from '../LocalizedError';
 import type { SyncContext } from './SyncScheduler';
+import { backdateNewPhoneRates } from './backdateNewPhoneRates';
 import { downloadMissingFiles } from './downloadMissingFiles';
 import { localizeSyncError } from './localizeSyncError';
 import { requireServerUrl } from './requireServerUrl';
@@ -41,6 +42,7 @@ export async function joinSync(context: SyncContext, details: PairingDetails): P
     if (!isDeepEqual(syncKey, await loadSyncKey(context))) {
       // The previous account's files are unreachable once its key is replaced.
       await downloadMissingFiles(context, await context.database.read(listReferencedPaths));
+      await context.database.write(backdateNewPhoneRates);
       await saveSyncKey(context, syncKey);
     }
     await saveSyncState(context, { isEnabled: true, serverUrl, accountId: null, lastSyncAt: null });

@@ -1,6 +1,10 @@
 import { FIRST_PERIOD_START_MONTH } from '../../../domain/rates/RatePeriod';
 import type { Transaction } from '../../../infrastructure/database/Database';
-import { findVersionedRecord, listRecords } from '../../../infrastructure/database/readRecords';
+import { findVersionedRecord } from '../../../infrastructure/database/readRecords';
+import {
+  countEntries,
+  USED_DEFAULT_PERIOD_TIME,
+} from '../../../infrastructure/database/repositories/rateRepository';
 import { markRecordsAndFilesDirty } from '../../../infrastructure/database/repositories/syncRepository';
 import { DEFAULT_RECORD_TIME, mergeRecord } from '../../../infrastructure/database/writeRecords';
 import { loadSyncState, updateSyncState } from '../syncState';
@@ -16,10 +20,8 @@ async function promoteUsedDefaultPeriod(transaction: Transaction): Promise<void>
   if (period?.updatedAt !== DEFAULT_RECORD_TIME) {
     return;
   }
-  const [day] = await listRecords(transaction, 'dayEntry', { limit: 1 });
-  const [receipt] = await listRecords(transaction, 'receipt', { limit: 1 });
-  if (day || receipt) {
-    const promotedPeriod = { ...period, updatedAt: DEFAULT_RECORD_TIME + 1 };
+  if ((await countEntries(transaction)) > 0) {
+    const promotedPeriod = { ...period, updatedAt: USED_DEFAULT_PERIOD_TIME };
     await mergeRecord(transaction, promotedPeriod, { isDirty: true });
   }
 }
