@@ -54,7 +54,10 @@ export function JoinSyncScreen({ navigation }: ScreenProps<'JoinSync'>): ReactNo
 
   async function handleScan(details: PairingDetails): Promise<void> {
     await form.setValues(details);
-    await form.submitForm();
+    // submitForm would still validate the previous values.
+    form.setSubmitting(true);
+    await handleJoin(details);
+    form.setSubmitting(false);
   }
 
   return (
@@ -82,6 +85,7 @@ export function JoinSyncScreen({ navigation }: ScreenProps<'JoinSync'>): ReactNo
               name="recoveryCode"
               label={t('syncScreens.recoveryCode')}
               multiline
+              numberOfLines={3}
               enterKeyHint="done"
               submitBehavior="blurAndSubmit"
               autoCapitalize="characters"
