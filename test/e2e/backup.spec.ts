@@ -4,43 +4,40 @@ import JSZip from 'jszip';
 import { pickFiles, receiveSharedFile } from './support/fileActions';
 import { openApp } from './support/phoneActions';
 import { confirmReceipt } from './support/receipts';
+import { enterText, getButton, openTab, pressButton } from './support/screenActions';
 import { expect, test } from './support/test';
 
 const SAMPLE_MONTHS = ['Mar', 'Feb', 'Jan'];
 
-function getButton(scope, name) {
-  return scope.getByRole('button', { name, exact: true });
-}
-
 async function openDataScreen(page) {
-  await page.getByRole('tab', { name: 'Settings' }).click();
-  await getButton(page, /^Data/).click();
+  await openTab(page, 'Settings');
+  await pressButton(page, /^Data/);
 }
 
 async function submitDeleteAll(page, word) {
-  await getButton(page, /^Delete all/).click();
-  await page.getByRole('textbox', { name: 'Type DELETE to confirm' }).fill(word);
-  await getButton(page.getByRole('dialog'), 'Delete all').click();
+  await pressButton(page, /^Delete all/);
+  await enterText(page, 'Type DELETE to confirm', word);
+  await pressButton(page.getByRole('dialog'), 'Delete all');
 }
 
 async function pickBackupFromOnboarding(page, file) {
-  await getButton(page, 'I already use Mensio').click();
-  await getButton(page, /^Restore a backup/).click();
+  await pressButton(page, 'I already use Mensio');
+  await pressButton(page, /^Restore a backup/);
   await pickFiles(getButton(page, 'Choose a file'), [file]);
 }
 
 /** The sample data has one receipt to review, which blocks the export of its month. */
 async function confirmSampleReceipt(page) {
-  await page.getByRole('tab', { name: 'Preview' }).click();
-  await getButton(page, 'Export ZIP').click();
-  await getButton(page, 'Open receipt').click();
+  await openTab(page, 'Preview');
+  await pressButton(page, 'Export ZIP');
+  await pressButton(page, 'Open receipt');
   await confirmReceipt(page);
 }
 
 /** Exports each sample month, and returns the SHA-256 of its CSV and receipt files by name. */
 async function hashExportedFiles(page) {
   const hashesByName = {};
-  await page.getByRole('tab', { name: 'Preview' }).click();
+  await openTab(page, 'Preview');
   for (const month of SAMPLE_MONTHS) {
     await expect(page.getByRole('button', { name: `${month}, Work` }).first()).toBeVisible();
     const { name, buffer } = await receiveSharedFile(getButton(page, 'Export ZIP'));
@@ -48,7 +45,7 @@ async function hashExportedFiles(page) {
     for (const file of zip.filter((path) => path !== 'report.pdf')) {
       hashesByName[`${name}/${file.name}`] = hash('sha256', await file.async('nodebuffer'));
     }
-    await getButton(page, 'Previous month').click();
+    await pressButton(page, 'Previous month');
   }
   return hashesByName;
 }
@@ -66,7 +63,7 @@ test('backup, Delete all, Restore gives the same CSV bytes and receipt files for
   const backupFile = await receiveSharedFile(getButton(page, 'Back up now'));
   await submitDeleteAll(page, ' delete ');
   await pickBackupFromOnboarding(page, backupFile);
-  await getButton(page, 'Restore').click();
+  await pressButton(page, 'Restore');
 
   expect(Object.keys(expectedHashes).filter((name) => name.endsWith('.csv'))).toHaveLength(3);
   expect(await hashExportedFiles(page)).toEqual(expectedHashes);

@@ -1,4 +1,4 @@
-import { act, configure, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { act, configure, fireEvent, render, screen } from '@testing-library/react-native';
 import { App } from '../../App';
 import { updatePreferences } from '../../src/services/preferences/preferences';
 import { createTestContext, type TestContext } from './createTestContext';
@@ -7,11 +7,20 @@ import { seedRecords, type SeedRecords } from './seedRecords';
 // The first render of a test file also loads React Native's lazy modules.
 configure({ asyncUtilTimeout: 20_000 });
 
+// The app runs on real timers and promises, so it also updates outside act().
+beforeEach(() => {
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+});
+
+/** Exceeds the longest chain of renders and queries, each of which takes one event loop turn. */
+const SETTLE_TURN_COUNT = 30;
+
 /** Runs `action` and waits for the renders, queries and writes that follow from it. */
 export async function runAndSettle(action: () => unknown) {
   act(() => void action());
-  // The fake adapters use no timers, so their work ends before the next turn of the event loop.
-  await waitFor(() => new Promise(setImmediate));
+  for (let turn = 0; turn < SETTLE_TURN_COUNT; turn++) {
+    await new Promise(setImmediate);
+  }
 }
 
 /** Renders the whole app on the adapters of `context`, whatever its database holds. */
