@@ -18,6 +18,7 @@ import type { BackupSummary } from '../../services/backup/inspectBackup';
 import { restoreBackup as restoreBackupService } from '../../services/backup/restoreBackup';
 import { BackupTimeCard } from './BackupTimeCard';
 import { DataCountsCard } from './DataCountsCard';
+import { RateSourceSection } from './RateSourceSection';
 
 interface RestoreSummaryScreenProps {
   uri: string;
@@ -32,10 +33,11 @@ export function RestoreSummaryScreen({ uri, summary }: RestoreSummaryScreenProps
   const restoreBackup = useService(restoreBackupService);
   const { runningOperation, trackProgress } = useProgress();
   const [restoresDeletedRecords, setRestoresDeletedRecords] = useState(false);
+  const [rateSource, setRateSource] = useState(summary.rateConflict?.defaultSource);
 
   async function handleRestore(): Promise<void> {
     const { isSuccess } = await trackProgress((options) =>
-      restoreBackup(uri, { ...options, restoresDeletedRecords }),
+      restoreBackup(uri, { ...options, restoresDeletedRecords, rateSource }),
     );
     if (!isSuccess) {
       return;
@@ -64,6 +66,13 @@ export function RestoreSummaryScreen({ uri, summary }: RestoreSummaryScreenProps
         time={summary.createdAt}
         message={t('backup.restore.mergeRule')}
       />
+      {summary.rateConflict && (
+        <RateSourceSection
+          conflict={summary.rateConflict}
+          value={rateSource}
+          onChange={setRateSource}
+        />
+      )}
       <Section title={t('backup.restore.contents')}>
         <DataCountsCard counts={summary} />
       </Section>

@@ -7,6 +7,8 @@ import { DEFAULT_RECORD_TIME } from '../../infrastructure/database/writeRecords'
 interface RecordComparison {
   /** The records of which this device has no version, or another one. */
   differingRecords: VersionedRecord[];
+  /** The records that exist in the backup and that this device has never stored. */
+  newRecords: VersionedRecord[];
   /** The records that exist in the backup and were deleted later. */
   deletedSinceRecords: VersionedRecord[];
 }
@@ -32,6 +34,7 @@ export async function compareWithStoredRecords(
   const stored = await readRecordsByKey(session, type, keys);
   return {
     differingRecords: records.filter((record) => !isSameVersion(record, stored.get(record.key))),
+    newRecords: records.filter((record) => record.deletedAt === null && !stored.has(record.key)),
     deletedSinceRecords: records.filter((record) => isDeletedSince(record, stored.get(record.key))),
   };
 }

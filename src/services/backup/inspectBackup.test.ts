@@ -30,6 +30,7 @@ it('returns the time and the contents of the backup', async () => {
     receiptCount: 1,
     archiveCount: 1,
     deletedSinceCount: 0,
+    rateConflict: null,
   });
 });
 

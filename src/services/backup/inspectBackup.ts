@@ -10,6 +10,7 @@ import { assertFreeSpace } from './assertFreeSpace';
 import type { FileEntry } from './backupFormat';
 import { compareWithStoredRecords } from './compareWithStoredRecords';
 import { createStepReporter } from './createStepReporter';
+import { findRateConflict, type RateConflict } from './findRateConflict';
 import { readBackupFile, type BackupReader } from './readBackupFile';
 import { readStoredFileSizes } from './readStoredFileSizes';
 
@@ -18,6 +19,7 @@ export interface BackupSummary extends DataCounts {
   createdAt: number;
   /** The records of any type that exist in the backup and were deleted later. */
   deletedSinceCount: number;
+  rateConflict: RateConflict | null;
 }
 
 /** Deleted records and reopened archives are not counted. */
@@ -40,18 +42,23 @@ async function assertSpaceForRestore(
 
 async function summarizeRecords(
   { database }: ServiceContext,
-  { manifest, readRecords }: BackupReader,
+  reader: BackupReader,
   reportStep: () => void,
 ): Promise<BackupSummary> {
+  const { manifest, readRecords } = reader;
   const counts: Partial<Record<RecordType, number>> = {};
   let deletedSinceCount = 0;
+  let newEntryCount = 0;
   for (const page of manifest.recordPages) {
     const records = await readRecords(page);
-    const { deletedSinceRecords } = await database.read((session) =>
+    const { deletedSinceRecords, newRecords } = await database.read((session) =>
       compareWithStoredRecords(session, page.type, records),
     );
     counts[page.type] = (counts[page.type] ?? 0) + records.filter(isCounted).length;
     deletedSinceCount += deletedSinceRecords.length;
+    if (page.type === 'dayEntry' || page.type === 'receipt') {
+      newEntryCount += newRecords.length;
+    }
     reportStep();
   }
   return {
@@ -60,6 +67,9 @@ async function summarizeRecords(
     receiptCount: counts.receipt ?? 0,
     archiveCount: counts.monthArchive ?? 0,
     deletedSinceCount,
+    rateConflict: await database.read((session) =>
+      findRateConflict(session, reader, newEntryCount),
+    ),
   };
 }
 

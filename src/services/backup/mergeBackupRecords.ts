@@ -1,13 +1,17 @@
+import { FIRST_PERIOD_START_MONTH, type RatePeriod } from '../../domain/rates/RatePeriod';
 import type { VersionedRecord } from '../../domain/records/VersionedRecord';
 import { listRecordPaths } from '../../domain/sync/listRecordPaths';
 import type { Transaction } from '../../infrastructure/database/Database';
+import { listRecords } from '../../infrastructure/database/readRecords';
 import { removeUploadedPath } from '../../infrastructure/database/repositories/syncRepository';
-import { mergeRecord, saveRecord } from '../../infrastructure/database/writeRecords';
+import { deleteRecord, mergeRecord, saveRecord } from '../../infrastructure/database/writeRecords';
 import { compareWithStoredRecords } from './compareWithStoredRecords';
+import { readBackupRates, type RateSource } from './findRateConflict';
 import type { BackupReader } from './readBackupFile';
 
 interface MergeOptions {
   restoresDeletedRecords: boolean;
+  rateSource: RateSource | undefined;
   /** Called after each page. */
   reportStep: () => void;
 }
@@ -20,13 +24,27 @@ async function markFilesDirty(transaction: Transaction, record: VersionedRecord)
   }
 }
 
+/** Writes each difference as a new edit, so that it applies on other devices too. */
+async function replaceRatePeriods(transaction: Transaction, periods: RatePeriod[]): Promise<void> {
+  const keptMonths = [FIRST_PERIOD_START_MONTH, ...periods.map((period) => period.startMonth)];
+  for (const { startMonth } of await listRecords(transaction, 'ratePeriod')) {
+    if (!keptMonths.includes(startMonth)) {
+      await deleteRecord(transaction, 'ratePeriod', startMonth);
+    }
+  }
+  for (const period of periods) {
+    await saveRecord(transaction, 'ratePeriod', period);
+  }
+}
+
 export async function mergeBackupRecords(
   transaction: Transaction,
-  { manifest, readRecords }: BackupReader,
-  { restoresDeletedRecords, reportStep }: MergeOptions,
+  reader: BackupReader,
+  { restoresDeletedRecords, rateSource, reportStep }: MergeOptions,
 ): Promise<void> {
-  for (const page of manifest.recordPages) {
-    const records = await readRecords(page);
+  for (const page of reader.manifest.recordPages) {
+    const isSkipped = page.type === 'ratePeriod' && rateSource === 'phone';
+    const records = isSkipped ? [] : await reader.readRecords(page);
     const comparison = await compareWithStoredRecords(transaction, page.type, records);
     for (const record of comparison.differingRecords) {
       if (await mergeRecord(transaction, record, { isDirty: true })) {
@@ -39,5 +57,8 @@ export async function mergeBackupRecords(
       await markFilesDirty(transaction, record);
     }
     reportStep();
+  }
+  if (rateSource === 'backup') {
+    await replaceRatePeriods(transaction, (await readBackupRates(reader)).periods);
   }
 }

@@ -7,6 +7,7 @@ import { discardFile } from '../export/discardFile';
 import { PREFERENCES_SETTING } from '../preferences/preferences';
 import { deleteOrphanedFiles } from '../startup/createFileCleanup';
 import { createStepReporter } from './createStepReporter';
+import type { RateSource } from './findRateConflict';
 import { mergeBackupRecords } from './mergeBackupRecords';
 import { readBackupFile, type BackupReader } from './readBackupFile';
 import { readStoredFileSizes } from './readStoredFileSizes';
@@ -14,13 +15,15 @@ import { readStoredFileSizes } from './readStoredFileSizes';
 interface RestoreOptions extends ProgressOptions {
   /** Also restores the records that were deleted after the backup. */
   restoresDeletedRecords?: boolean;
+  /** Resolves a `RateConflict`. Without it, rate periods merge like other records. */
+  rateSource?: RateSource;
 }
 
 /** Stores the files before the rows, so that no row lacks its file. */
 async function writeFilesAndRecords(
   context: ServiceContext,
   reader: BackupReader,
-  { restoresDeletedRecords = false, ...progressOptions }: RestoreOptions,
+  { restoresDeletedRecords = false, rateSource, ...progressOptions }: RestoreOptions,
 ): Promise<void> {
   const { fileStorage } = context.adapters;
   const { files, recordPages } = reader.manifest;
@@ -43,7 +46,11 @@ async function writeFilesAndRecords(
         await removeUploadedPath(transaction, path);
         transaction.changedTopics.add('file');
       }
-      await mergeBackupRecords(transaction, reader, { restoresDeletedRecords, reportStep });
+      await mergeBackupRecords(transaction, reader, {
+        restoresDeletedRecords,
+        rateSource,
+        reportStep,
+      });
       await updateDeviceSetting(transaction, PREFERENCES_SETTING, { isOnboarded: true });
     });
   } catch (error) {
