@@ -7,7 +7,7 @@ export interface MonthArchive {
   state: 'open' | 'archived';
   /** Milliseconds since the epoch. */
   closedAt: number;
-  /** The month's `MonthlyReport` as JSON. */
+  /** The month's `MonthlyReport` as JSON; `{}` after Reopen. */
   snapshotJson: string;
   /** `archives/<uuid>.zip`, relative to the document directory. The file is immutable. */
   zipPath: string | null;

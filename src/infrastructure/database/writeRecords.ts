@@ -1,6 +1,7 @@
 import isDeepEqual from 'fast-deep-equal';
 import type { RecordsByType, RecordType } from '../../domain/records/RecordType';
 import type { VersionedRecord } from '../../domain/records/VersionedRecord';
+import { getRetainedData } from '../../domain/records/getRetainedData';
 import type { Transaction } from './Database';
 import { findVersionedRecord } from './readRecords';
 import { getRecordKey, RECORD_TABLES } from './recordTables';
@@ -10,11 +11,12 @@ export const DEFAULT_RECORD_TIME = 0;
 
 async function upsertRow(
   transaction: Transaction,
-  { type, data, updatedAt, deletedAt }: VersionedRecord,
+  record: VersionedRecord,
   isDirty: boolean,
 ): Promise<void> {
+  const { type, updatedAt, deletedAt } = record;
   const { table, keyColumn } = RECORD_TABLES[type];
-  const row = { ...data, updatedAt, deletedAt, isDirty };
+  const row = { ...getRetainedData(record), updatedAt, deletedAt, isDirty };
   await transaction.orm
     .insert(table)
     .values(row)

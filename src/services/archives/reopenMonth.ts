@@ -4,7 +4,7 @@ import { saveRecord } from '../../infrastructure/database/writeRecords';
 import type { ServiceContext } from '../ServiceContext';
 import { discardFile } from '../export/discardFile';
 
-/** Makes `month` editable and deletes its stored ZIP. It does nothing when the month is open. */
+/** Makes `month` editable and deletes its snapshot and ZIP. It does nothing for an open month. */
 export async function reopenMonth(
   { database, adapters }: ServiceContext,
   month: IsoMonth,
@@ -12,7 +12,13 @@ export async function reopenMonth(
   const zipPath = await database.write(async (transaction) => {
     const archive = await findClosedArchive(transaction, month);
     if (archive) {
-      await saveRecord(transaction, 'monthArchive', { ...archive, state: 'open', zipPath: null });
+      // The snapshot would keep a copy of whatever the user deletes from the month next.
+      await saveRecord(transaction, 'monthArchive', {
+        ...archive,
+        state: 'open',
+        zipPath: null,
+        snapshotJson: '{}',
+      });
     }
     return archive?.zipPath;
   });

@@ -6,12 +6,20 @@ import {
   transferBackup,
 } from '../../../test/support/backupFixtures';
 import { createFaultInjector } from '../../../test/support/createFaultInjector';
-import { createDayEntryFixture, createReceiptFixture } from '../../../test/support/fixtures';
+import {
+  createDayEntryFixture,
+  createReceiptFixture,
+  RECORD_FIXTURES,
+} from '../../../test/support/fixtures';
+import { createReportContext, REPORT_MONTH } from '../../../test/support/reportContext';
 import { seedRecords } from '../../../test/support/seedRecords';
 import { readStorageState } from '../../../test/support/storageState';
 import { startPairedDevices, syncInOrder } from '../../../test/support/sync/pairDevices';
 import { shiftDate } from '../../domain/calendar/IsoDate';
+import { deleteRecord } from '../../infrastructure/database/writeRecords';
 import { CancellationError } from '../Progress';
+import { archiveMonth } from '../archives/archiveMonth';
+import { reopenMonth } from '../archives/reopenMonth';
 import { loadDataOverview } from '../data/loadDataOverview';
 import { saveSyncKey } from '../sync/syncKeyStorage';
 import { createBackup } from './createBackup';
@@ -33,6 +41,28 @@ it('keeps only the latest backup, named after its date', async () => {
   expect(await phone.adapters.fileStorage.listFileNames('file:///cache/exports/backups')).toEqual([
     'Mensio-backup-2027-04-01.mensio',
   ]);
+});
+
+it.each([
+  ['dayEntry', '2027-03-18', { note: 'Clinic' }],
+  ['receipt', 'receipt-1', { merchant: 'Clinic', suggested: { merchant: 'Clinic' } }],
+  ['correctionRule', 'rule', { id: 'rule', merchantPattern: 'Clinic', merchantFixed: 'Clinic' }],
+])('omits the text of a deleted %s', async (type, key, fields) => {
+  await phone.saveRecord(type, { ...RECORD_FIXTURES[type], ...fields });
+
+  await phone.deleteRecord(type, key);
+
+  expect(Buffer.from(await createBackupBytes(phone)).includes('Clinic')).toBe(false);
+});
+
+it('omits a receipt that was deleted after its month was reopened', async () => {
+  const context = await createReportContext();
+  await archiveMonth(context, REPORT_MONTH);
+  await reopenMonth(context, REPORT_MONTH);
+
+  await context.database.write((transaction) => deleteRecord(transaction, 'receipt', 'receipt-1'));
+
+  expect(Buffer.from(await createBackupBytes(context)).includes('Librairie')).toBe(false);
 });
 
 it('includes the records beyond the first page', async () => {
