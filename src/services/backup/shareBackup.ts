@@ -10,7 +10,7 @@ export const BACKUP_SETTING: DeviceSetting<{ lastBackupAt: number | null }> = {
   defaultValue: { lastBackupAt: null },
 };
 
-/** Opens the share sheet, then stores the time of `backup` as this device's last backup. */
+/** Opens the share sheet and stores `backup.createdAt`. The sheet does not report a cancel. */
 export async function shareBackup(
   { database, adapters }: ServiceContext,
   backup: CreatedBackup,
