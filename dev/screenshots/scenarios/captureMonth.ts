@@ -1,0 +1,34 @@
+import { openApp } from '../../automation/simulatedPhone';
+import type { AppDriver } from '../createAppDriver';
+import { tapDay } from './tapDay';
+
+export async function captureMonth(app: AppDriver): Promise<void> {
+  const { page, t } = app;
+  await openApp(page, 'sample');
+  await app.openTab('Month');
+  await app.captureScreen('calendar');
+  await tapDay(app, '2027-03-12');
+  await app.captureScreen('leave-day');
+  await app.closeScreen();
+
+  await app.tapControl(t('month.selectDays'));
+  await app.captureViewport('selection-sheet-empty');
+  await tapDay(app, '2027-03-08');
+  await tapDay(app, '2027-03-09');
+  await app.captureScreen('selection-sheet');
+  await app.tapControl(t('month.multiDay.applyTo', { count: 2 }));
+  await app.captureOverlay('replace-dialog');
+  await app.tapControl(t('month.multiDay.clear'));
+  await app.tapControl(t('month.multiDay.applyTo', { count: 2 }));
+  await app.captureOverlay('clear-dialog');
+  await app.tapControl(t('month.endSelection'));
+
+  await app.tapControl(t('month.fill.action'));
+  await app.captureScreen('fill-sheet');
+  await app.tapControl(t('month.endSelection'));
+
+  await app.tapControl(t('month.unchecked.count', { count: 2 }));
+  await app.captureScreen('unchecked-days');
+  await app.tapControl(t('month.unchecked.checkAll'));
+  await app.captureScreen('unchecked-days-empty');
+}
