@@ -1,5 +1,10 @@
 import { fireEvent, screen, within } from '@testing-library/react-native';
-import { createDayEntryFixture, createRatePeriodFixture } from '../../../test/support/fixtures';
+import { createBackupBytes } from '../../../test/support/backupFixtures';
+import {
+  createDayEntryFixture,
+  createRatePeriodFixture,
+  createReceiptFixture,
+} from '../../../test/support/fixtures';
 import {
   enterText,
   openTab,
@@ -8,6 +13,7 @@ import {
   runAndSettle,
 } from '../../../test/support/renderApp';
 import { renderSetting } from '../../../test/support/renderSetting';
+import { createReportContext, REPORT_RATES } from '../../../test/support/reportContext';
 import { listStoredRecords } from '../../../test/support/seedRecords';
 
 const FIRST_PERIOD = createRatePeriodFixture({ dailyAllowance: 1850 });
@@ -134,6 +140,42 @@ describe('rate periods', () => {
 
     expect(await screen.findByLabelText('From March 2027')).toHaveTextContent(/CHF\s18\.50/);
     expect(screen.getByLabelText('Until February 2027')).toHaveTextContent(/€18\.50/);
+  });
+});
+
+it('marks a confirmed receipt for review after a currency change', async () => {
+  await renderSetting(/^Language and currency/, { receipt: [createReceiptFixture()] });
+
+  await pressButton(/^Currency/);
+  await pressControl('radio', /CHF/);
+  await pressButton('Save');
+  await pressButton('Back');
+  await openTab('Receipts');
+
+  expect(await screen.findByText('Needs review')).toBeOnTheScreen();
+});
+
+describe('restoring a backup with other rates', () => {
+  async function pickBackup() {
+    const bytes = await createBackupBytes(await createReportContext());
+    const context = await renderSetting(/^Data/, { ratePeriod: [FIRST_PERIOD] });
+    context.adapters.filePicker.queueSelection([{ name: 'backup.mensio', bytes }]);
+    await pressButton(/^Restore a backup/);
+    await pressButton('Choose a file');
+    return context;
+  }
+
+  it.each([
+    [/^The backup’s rates/, REPORT_RATES],
+    [/^This phone’s rates/, FIRST_PERIOD],
+  ])('keeps the rates chosen with %s', async (optionName, expected) => {
+    const context = await pickBackup();
+
+    await pressControl('radio', optionName);
+    await pressButton('Restore');
+
+    await screen.findByText('Backup restored');
+    expect(await listStoredRecords(context, 'ratePeriod')).toEqual([expected]);
   });
 });
 
