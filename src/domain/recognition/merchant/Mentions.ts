@@ -1,7 +1,7 @@
 import { listRepeatedValues } from '../listRepeatedValues';
 import type { ReceiptLine } from '../text/ReceiptLine';
 import { removeSeparators } from '../text/foldText';
-import type { LineKind } from './classifyLine';
+import { isAddressKind, type LineKind } from './classifyLine';
 import { SOFTWARE_CREDIT } from './merchantKeywords';
 
 /** Where a receipt can mention its merchant a second time. All of it is folded text. */
@@ -24,7 +24,7 @@ const MIN_PARTIAL_MATCH_LENGTH = 5;
 
 export function collectMentions(lines: ReceiptLine[], kinds: LineKind[]): Mentions {
   const words = lines
-    .filter((line, index) => kinds[index] !== 'address' && !SOFTWARE_CREDIT.test(line.foldedText))
+    .filter((line, index) => !isAddressKind(kinds[index]) && !SOFTWARE_CREDIT.test(line.foldedText))
     .flatMap((line) => line.foldedText.match(WORD) ?? []);
   const domainNames = lines
     .flatMap((line) => line.foldedText.match(DOMAIN_NAME) ?? [])

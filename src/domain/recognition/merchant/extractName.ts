@@ -1,4 +1,4 @@
-import { foldText } from '../text/foldText';
+import { COMPANY_NAME, LEADING_LEGAL_FORM } from './legalForms';
 
 export interface ExtractedName {
   name: string;
@@ -14,28 +14,7 @@ const INTRODUCTION_SOURCES = [
   'bine a[țţt]i venit la|furnizor',
   'пожаловать в|вас приветствует|поставщик|вас вітає|постачальник|добре дошли в|доставчик',
 ];
-const TRAILING_LEGAL_FORMS = `ltda ltd limited llc llp plc inc corp bhd berhad s/b sasu sas sarl sau
-  sa eurl snc gmbh mbh ag kg ohg gbr ug slu sl lda eireli srl еоод оод еад ад`;
-const LEADING_LEGAL_FORMS = `sasu sas sarl sa eurl snc sc pfa ооо оао зао пао ао ип тов тзов пп фоп
-  прат`;
-
-/** Allows Latin homoglyphs, and a dot after each letter as in `S.A.R.L.`. */
-function toAbbreviationSource(abbreviations: string): string {
-  return abbreviations
-    .split(/\s+/)
-    .map((word) => [...word].map((letter) => `[${letter}${foldText(letter)}]`).join('\\.?'))
-    .join('|');
-}
-
 const INTRODUCTION = new RegExp(`(?:${INTRODUCTION_SOURCES.join('|')})(?:[ :]+|$)`, 'i');
-const TRAILING_LEGAL_FORM = new RegExp(
-  String.raw`^.+\D[ ,.)"](?:${toAbbreviationSource(TRAILING_LEGAL_FORMS)})\.?(?=$|[,(]| [^a-zа-я]| .\b| au capital)`,
-  'i',
-);
-const LEADING_LEGAL_FORM = new RegExp(
-  `^(?:${toAbbreviationSource(LEADING_LEGAL_FORMS)})[. ]+`,
-  'i',
-);
 const QUOTED_NAME = /^.{2,8}?["«„]([^"«»“]{3,})["»“]/;
 const QUOTATION_MARK = /["«»„“”]/g;
 const LEADING_IDENTIFIER = /^(?:CNPJ[\d:./ -]+|#\d+ |\d+ - )/;
@@ -50,7 +29,7 @@ const STRAY_CHARACTER = /^[a-z0] | [a-z]$/g;
 export function extractName(text: string): ExtractedName {
   const introducedName = text.split(INTRODUCTION)[1];
   const subject = (introducedName ?? text).replace(LEADING_IDENTIFIER, '');
-  const companyName = QUOTED_NAME.exec(subject)?.[1] ?? TRAILING_LEGAL_FORM.exec(subject)?.[0];
+  const companyName = QUOTED_NAME.exec(subject)?.[1] ?? COMPANY_NAME.exec(subject)?.[0];
   const name = (companyName ?? subject)
     .replace(QUOTATION_MARK, '')
     .replace(TRAILING_DETAILS, '')

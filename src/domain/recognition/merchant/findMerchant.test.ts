@@ -31,6 +31,7 @@ describe('findMerchant', () => {
 
   it.each([
     ['Maison | & Jardin', 'Maison & Jardin'],
+    ['GREEN LANTERN | RESTAURANT LTD', 'Green Lantern Restaurant Ltd'],
     ['GREEN | LAMP', 'Green Lamp'],
   ])('joins the wrapped name %s', (text, expected) => {
     expect(findMerchantInText(text)).toBe(expected);
@@ -45,6 +46,22 @@ describe('findMerchant', () => {
 
   it('prefers the name to the kinds of business under it', () => {
     expect(findMerchantInText('LE PHARE | CAFÉ BRASSERIE | 4 rue du Port')).toBe('Le Phare');
+  });
+
+  it('prefers a name with a trade to the line above it', () => {
+    expect(findMerchantInText('JANE SMITH | MILL PHARMACY | 4 Mill Road')).toBe('Mill Pharmacy');
+  });
+
+  it('skips a street without a keyword above the town', () => {
+    expect(findMerchantInText('MAISON VERTE | AUTOROUTE DU SUD | 75011 PARIS')).toBe(
+      'Maison Verte',
+    );
+  });
+
+  it('prefers the company of the web address to an unlabelled buyer', () => {
+    const text = 'Smith Ltd | 9 High Street | Vertigo Ltd | 4 Mill Road | www.vertigo.com';
+
+    expect(findMerchantInText(text)).toBe('Vertigo Ltd');
   });
 
   it('removes the branch when the web address shows the brand', () => {

@@ -6,6 +6,7 @@ import { classifyLine } from './classifyLine';
 import { formatMerchantName } from './formatMerchantName';
 import { joinWrappedNames } from './joinWrappedNames';
 import { listNameCandidates, type NameCandidate } from './listNameCandidates';
+import { TRADE } from './merchantKeywords';
 import { refineName } from './refineName';
 
 const REGULAR_WORD = /\p{Lu}[\p{Lu}&]{2,}|\p{Lu}\p{Ll}{2,}|\p{Ll}{4,}(?!.*\d)/gu;
@@ -25,8 +26,13 @@ function selectCandidate(candidates: NameCandidate[], mentions: Mentions): NameC
     isAboveDetails: (candidate) => candidate.isAboveDetails,
     isRepeated: ({ foldedName }) => isRepeated(foldedName, mentions),
     isInWebAddress: ({ foldedName }) => isInWebAddress(foldedName, mentions),
+    // Tells the seller from the buyer on an invoice between two companies.
+    isCompanyOfWebAddress: ({ foldedName, isDeclared, isInHeader, isAboveDetails }) =>
+      isDeclared && (isInHeader || isAboveDetails) && isInWebAddress(foldedName, mentions),
     namesBusiness: ({ foldedName, isDeclared }) =>
-      isDeclared || BUSINESS_PATTERNS.some(([, pattern]) => pattern.test(foldedName)),
+      isDeclared ||
+      TRADE.test(foldedName) ||
+      BUSINESS_PATTERNS.some(([, pattern]) => pattern.test(foldedName)),
   };
   return selectBestCandidate(candidates, Object.values(rules));
 }

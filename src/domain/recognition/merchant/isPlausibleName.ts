@@ -1,10 +1,11 @@
 import { CARD, CASH, CHANGE, SUBTOTAL, TAX, TOTAL } from '../amount/amountKeywords';
 import { BUSINESS_PATTERNS } from '../category/categoryKeywords';
-import { BANK, BOILERPLATE, CONTACT, GENERIC_NAME } from './merchantKeywords';
+import { BANK, BOILERPLATE, CONTACT, GENERIC_NAME, TRADE } from './merchantKeywords';
 
 const MAX_MERCHANT_LENGTH = 60;
 const LABEL_PATTERNS = [
   GENERIC_NAME,
+  TRADE,
   CONTACT,
   SUBTOTAL,
   TAX,
@@ -20,7 +21,7 @@ const WORD = /[A-ZА-Я]{3}/;
 const DATA = /\d[.,/]\d\d|:|@.*\.|\d{5}/;
 const SENTENCE_END = / (?!CO\.|BROS\.|CIE\.)[A-ZА-Я]{2,}\.$/;
 const NINE_WORDS = /^(?:\S+ ){8}/;
-const REPEATED_LETTER = /([A-ZА-Я])\1{3}/;
+/** What follows `Thank you for shopping with`. */
 const PRONOUN = /^(?:US|OUR|UNS|NOUS|VOUS)\b/;
 
 /** Returns whether `foldedName` has no word besides keywords, as in `SALES TAX` or `CAFE BAR`. */
@@ -31,7 +32,7 @@ export function isLabel(foldedName: string): boolean {
 
 /** A declared name, such as `Welcome Break Ltd.`, may contain words that rule out any other. */
 export function isPlausibleName(foldedName: string, isDeclared: boolean): boolean {
-  const exclusions = [DATA, REPEATED_LETTER, PRONOUN, BANK];
+  const exclusions = [DATA, PRONOUN, BANK];
   if (!isDeclared) {
     exclusions.push(SENTENCE_END, NINE_WORDS, BOILERPLATE);
   }

@@ -1,20 +1,27 @@
 import type { ReceiptLine } from '../text/ReceiptLine';
 import { isLabel } from './isPlausibleName';
+import { LEGAL_FORM_SUFFIX } from './legalForms';
 import { BOILERPLATE } from './merchantKeywords';
 
 const MAX_LINES_PER_NAME = 3;
-const UNFINISHED_NAME = /^[A-Z .'-]+ (?:&|AND|OF|DE|DU|DES|UND)$/;
-const CONTINUATIONS = [
-  /^(?:& [A-Z]{3}|(?:SDN|BHD|LTD|LTDA|GMBH)\b)/,
-  /^(?:ENTERPRISES?|TRADING|HOLDINGS?|MARKETING|SERVICES|\(M\))(?: \(| SDN| LTD|$)/,
-  /^[A-Z ]+\) [A-Z]/,
-];
+/** Ends in a conjunction or inside parentheses. */
+const UNFINISHED_NAME = /^[A-Z .'-]+ (?:&|AND|OF|DE|DU|DES|UND|\([A-Z]{3,})$/;
+/** Starts with a conjunction, or with a word that only ends a company's name. */
+const CONTINUED_NAME =
+  /^& [A-Z]{3}|^(?:ENTERPRISES?|TRADING|HOLDINGS?|MARKETING|SERVICES)(?: \(|$)/;
 const LOGO_WORD = /^[A-Z]{4,9}$/;
+
+/** Matches a legal form that no name precedes, as in `LTD` or `RESTAURANT LTD`. */
+function isEndOfCompanyName(foldedText: string): boolean {
+  const name = foldedText.replace(LEGAL_FORM_SUFFIX, '');
+  return name !== foldedText && (name === '' || isLabel(name));
+}
 
 function isWrapped(line: ReceiptLine, nextLine: ReceiptLine): boolean {
   return (
     UNFINISHED_NAME.test(line.foldedText) ||
-    CONTINUATIONS.some((pattern) => pattern.test(nextLine.foldedText))
+    CONTINUED_NAME.test(nextLine.foldedText) ||
+    isEndOfCompanyName(nextLine.foldedText)
   );
 }
 

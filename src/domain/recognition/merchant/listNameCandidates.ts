@@ -1,6 +1,6 @@
 import type { ReceiptLine } from '../text/ReceiptLine';
 import { foldText } from '../text/foldText';
-import type { LineKind } from './classifyLine';
+import { isAddressKind, type LineKind } from './classifyLine';
 import { extractName, type ExtractedName } from './extractName';
 import { isLabel, isPlausibleName } from './isPlausibleName';
 
@@ -20,7 +20,7 @@ const HEADING_OR_SLOGAN_END = /:$|!\W*$/;
 const CARD_SLIP_DATE = /^LE \d\d\/\d\d/;
 
 function isDetailsLine(kind: LineKind | undefined): boolean {
-  return kind === 'address' || kind === 'contact';
+  return isAddressKind(kind) || kind === 'contact';
 }
 
 /** A French card slip names the bank first and the merchant after the date. Returns -1 otherwise. */
@@ -60,13 +60,15 @@ export function listNameCandidates(lines: ReceiptLine[], kinds: LineKind[]): Nam
       return [];
     }
     const extractedName = extractName(text);
+    const nextKind = kinds[index + 1];
     const candidate = {
       name: extractedName.name,
       foldedName: foldText(extractedName.name),
       isDeclared: extractedName.isDeclared || index === cardSlipNameIndex,
       isOnFirstLine: index === 0,
       isInHeader: index < MAX_HEADER_LINE_COUNT && index <= lastHeaderIndex,
-      isAboveDetails: isDetailsLine(kinds[index + 1]),
+      // After the first line, what stands above a town is usually a street without a keyword.
+      isAboveDetails: isDetailsLine(nextKind) && (index === 0 || nextKind !== 'town'),
     };
     const isEligible = candidate.isDeclared || isNamePosition(index, lines, kinds);
     return isEligible && isPlausibleCandidate(candidate) ? [candidate] : [];

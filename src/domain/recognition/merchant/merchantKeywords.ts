@@ -1,13 +1,17 @@
 import { createKeywordPattern } from '../text/createKeywordPattern';
 
+const MIN_TRADE_SUBSTRING_LENGTH = 8;
+
 /** Document titles, greetings, staff and table headings. */
 export const BOILERPLATE = createKeywordPattern({
   common: 'ticket de, ticket no, duplicat, client, transac, descri, contactless, www, http',
-  en: `receipt, invoice, bill to, s copy, merchant copy, customer, welcome, thank, please, cashier, server, order no,
-    your order, order number, see you, come again, returnable, loyalty, rewards, subtotal, cash sale, purchase, approved, authoriz, qty, feedback,
-    survey, opening hours, cash bill, guest check`,
+  en: `receipt, invoice, bill to, s copy, merchant copy, customer, welcome, thank, please,
+    cashier, server, order no, your order, order number, see you, come again, returnable, loyalty,
+    rewards, subtotal, cash sale, purchase, approved, authoriz, qty, feedback, survey,
+    opening hours, cash bill, guest check`,
   fr: `facture, reçu, copie, bienvenue, bonjour, merci de, remercie, à bientôt, caiss, vendeu,
-    serveu, ouvert du, ouvert de, ouverture, vous avez, horaires, lundi, qté, désignation, carte bancaire, sans contact, votre`,
+    serveu, ouvert du, ouvert de, ouverture, vous avez, horaires, lundi, qté, désignation,
+    carte bancaire, sans contact, votre`,
   de: `rechnung, quittung, beleg, kassenbon, kopie, willkommen, vielen dank, danke,
     öffnungszeiten, datum, kunde`,
   es: 'factura, recibo, copia, bienvenid, gracias, fecha, caja',
@@ -62,12 +66,12 @@ export const CONTACT = createKeywordPattern({
 });
 
 export const STREET = createKeywordPattern({
-  common: 'avenue, av, boulevard, blvd, plaza, jalan, jln',
-  en: 'street, st, road, rd, ave, drive, dr, lane, hwy, highway, pkwy, suite, floor, unit, lot',
-  fr: 'rue, bd, route, rte, place, chemin, allée, quai, cours, zac, zi, za, cedex, bp, cc, centre commercial',
-  de: 'straße, str, platz, weg, gasse',
-  es: 'calle, avda, avenida, paseo, ctra, carrer',
-  pt: 'rua, estrada, praça, largo, rodovia',
+  common: 'avenue, av, boulevard, blvd, plaza, jalan, jln, lorong, persiaran',
+  en: 'street, st, road, rd, ave, drive, dr, lane, hwy, highway, pkwy, parkway, freeway, suite, floor, level, unit, lot, po box',
+  fr: 'rue, bd, route, rte, place, chemin, allée, quai, cours, impasse, lieu dit, rond point, zac, zi, za, cedex, bp, cc, centre commercial',
+  de: 'straße, str, platz, weg, gasse, postfach',
+  es: 'calle, avda, avenida, paseo, ctra, carrer, carretera, polígono',
+  pt: 'rua, estrada, praça, largo, rodovia, travessa, bairro',
   ro: 'strada, bulevard, calea, șos, jud, județ, mun',
   ru: 'ул, улица, проспект, шоссе, обл',
   uk: 'вул, вулиця',
@@ -85,3 +89,21 @@ export const GENERIC_NAME = createKeywordPattern({
   ro: 'magazin',
   ru: 'магазин, азс',
 });
+
+/** Kinds of business that imply no category. The others are in `BUSINESS_PATTERNS`. */
+export const TRADE = createKeywordPattern(
+  {
+    common: 'international, holding, holdings, distribution, boutique, restoran',
+    en: `enterprise, trading, marketing, services, retail, wholesale, market, mart, supermarket, grocery,
+      foods, pharmacy, florist, gift, gifts, cosmetics, fashion, electrical, car wash`,
+    fr: 'supermarché, hypermarché, épicerie, boucherie, charcuterie, poissonnerie, pharmacie, fleuriste',
+    de: 'markt, handels, betriebs, vertriebs, gastronomie, elektro, apotheke, drogerie, metzgerei',
+    es: 'supermercado, hipermercado, farmacia, carnicería, frutería, comercial',
+    pt: 'mercado, mercearia, drogaria, hortifruti, comércio, unipessoal',
+    ro: 'farmacie, alimentara, florărie',
+    ru: 'супермаркет, аптека, торговый дом',
+    uk: 'крамниця, маркет',
+    bg: 'хранителни стоки, дрогерия',
+  },
+  MIN_TRADE_SUBSTRING_LENGTH,
+);

@@ -2,9 +2,8 @@ import { distance } from 'fastest-levenshtein';
 import { foldText, removeSeparators } from '../text/foldText';
 import { isRepeated, type Mentions } from './Mentions';
 
-const MIN_CORRECTED_LENGTH = 4;
-/** Below this length, one edit often gives an unrelated word, so one occurrence is not enough. */
-const MIN_DISTINCTIVE_LENGTH = 7;
+/** Below this length, one edit often gives an unrelated word. */
+const MIN_CORRECTED_LENGTH = 7;
 
 /** Returns the leading words that spell a domain name: `Acme` of `Acme Main Station`. */
 function findBrandInName(name: string, { domainNames }: Mentions): string | undefined {
@@ -16,11 +15,10 @@ function findBrandInName(name: string, { domainNames }: Mentions): string | unde
 
 /** Returns how ordinary type spells a one-word name that was misread in the logo. */
 function findCorrectSpelling(foldedName: string, { words }: Mentions): string | undefined {
-  const spellings = words
-    .filter(({ length }) => length >= MIN_CORRECTED_LENGTH && length <= foldedName.length)
-    .filter((word) => distance(word, foldedName) === 1);
-  const isReliable = foldedName.length >= MIN_DISTINCTIVE_LENGTH || spellings.length > 1;
-  return isReliable && /^[A-Z]+$/.test(foldedName) ? spellings[0] : undefined;
+  if (foldedName.length < MIN_CORRECTED_LENGTH || !/^[A-Z]+$/.test(foldedName)) {
+    return undefined;
+  }
+  return words.find((word) => word.length <= foldedName.length && distance(word, foldedName) === 1);
 }
 
 /** Returns another name that the receipt prints both as a word and in a web address. */
