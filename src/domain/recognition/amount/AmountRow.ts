@@ -13,6 +13,14 @@ export interface AmountRow {
 const WORD = /[A-ZА-Я]{4}/;
 const SPACE_BEFORE_NEXT_LABEL = /(?<=\d[.,]\d\d(?: ?€)?) (?=\(?[A-ZА-Я].*\d[.,]\d\d)/;
 
+export function isBareLabel(row: AmountRow): boolean {
+  return row.role !== null && row.amounts.length === 0;
+}
+
+export function isBareAmount(row: AmountRow | undefined): boolean {
+  return row !== undefined && !row.hasWord && row.amounts.length > 0;
+}
+
 /** Splits `TOTAL 24,00 DONT TVA 1,25` after each amount, so that every amount has its own label. */
 function splitTotalLine({ foldedText }: ReceiptLine): string[] {
   const [firstPart = '', ...otherParts] = foldedText.split(SPACE_BEFORE_NEXT_LABEL);

@@ -1,5 +1,5 @@
 import type { Cents } from '../../money/Cents';
-import type { AmountRole } from './classifyLabel';
+import { isTotalRole, type AmountRole } from './classifyLabel';
 
 export interface PrintedAmount {
   cents: Cents;
@@ -8,6 +8,15 @@ export interface PrintedAmount {
 
 export function listValues(amounts: PrintedAmount[], role: AmountRole): Cents[] {
   return amounts.filter((amount) => amount.role === role).map(({ cents }) => cents);
+}
+
+export function listTotals(amounts: PrintedAmount[]): Cents[] {
+  return amounts.filter(({ role }) => isTotalRole(role)).map(({ cents }) => cents);
+}
+
+/** Returns 0 when `values` is empty. */
+export function findLargest(values: Cents[]): Cents {
+  return values.reduce((largest, value) => Math.max(largest, value), 0);
 }
 
 /** Returns each amount of cash tendered, less the change. */

@@ -7,7 +7,7 @@ export type AmountTriple = [PrintedAmount, PrintedAmount, PrintedAmount];
 
 const MAX_TAX_RATE = 0.28;
 const CASH_ROUNDING_STEP_CENTS = 5;
-const SMALLEST_BANKNOTE_CENTS = 500;
+const CENTS_PER_UNIT = 100;
 
 export function listTriples(amounts: PrintedAmount[]): AmountTriple[] {
   return amounts.flatMap((first, index): AmountTriple[] => {
@@ -18,8 +18,8 @@ export function listTriples(amounts: PrintedAmount[]): AmountTriple[] {
 
 /** Matches `12.40, 50.00, 37.60`. */
 export function isCashPayment([total, cash, change]: AmountTriple): boolean {
-  const isBanknote = cash.role === null && cash.cents % SMALLEST_BANKNOTE_CENTS === 0;
-  const isCash = cash.role === 'cash' || change.role === 'change' || isBanknote;
+  const isRoundAmount = cash.role === null && cash.cents % CENTS_PER_UNIT === 0;
+  const isCash = cash.role === 'cash' || change.role === 'change' || isRoundAmount;
   return isCash && cash.cents - change.cents === total.cents;
 }
 
@@ -51,8 +51,26 @@ function isSurcharge([base, surcharge, total]: AmountTriple): boolean {
   );
 }
 
-export function isAdjustment(triple: AmountTriple): boolean {
-  return isCashRounding(triple) || isDiscount(triple) || isSurcharge(triple);
+/** Matches `44.45, 1.53, 42.92` in a column without labels, when a payment of `42.92` follows. */
+function isUnlabelledDiscount(triple: AmountTriple, payment: PrintedAmount | undefined): boolean {
+  const [total, discount, reducedTotal] = triple;
+  return (
+    triple.every(({ role }) => role === null) &&
+    discount.cents < reducedTotal.cents &&
+    total.cents - discount.cents === reducedTotal.cents &&
+    payment?.cents === reducedTotal.cents
+  );
+}
+
+/** Returns each total with its discount, tax, tip or rounding, and the total that replaces it. */
+export function listAdjustments(amounts: PrintedAmount[]): AmountTriple[] {
+  return listTriples(amounts).filter(
+    (triple, index) =>
+      isCashRounding(triple) ||
+      isDiscount(triple) ||
+      isUnlabelledDiscount(triple, amounts[index + triple.length]) ||
+      isSurcharge(triple),
+  );
 }
 
 /** Returns the gross amount of each triple of net, tax and gross, in whichever order. */

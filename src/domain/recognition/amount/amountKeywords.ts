@@ -39,9 +39,10 @@ export const SUBTOTAL = createKeywordPattern({
   bg: 'междинна, данъчна основа, без ддс',
 });
 
+/** In till typefaces, the V of `TVA` is often read as U. */
 export const TAX = createKeywordPattern({
   en: 'tax, taxes, sales tax, total tax, tax total, vat, gst, hst, pst',
-  fr: 'tva, t.v.a, taxe, tps, tvq',
+  fr: 'tva, tua, t.v.a, taxe, tps, tvq',
   de: 'mwst, ust, steuer',
   es: 'iva, i.v.a, impuesto, cuota',
   pt: 'iva, imposto, tributos, trib, icms',
@@ -67,7 +68,7 @@ export const INCLUDING = createKeywordPattern({
 /** Includes payments by an unnamed method, since they too can exceed the total. */
 export const CASH = createKeywordPattern({
   en: 'cash, tender, cash tend, received, paid, payment',
-  fr: 'espèce, reçu, liquide, paiement, règlement, payé',
+  fr: 'espèce, reçu, liquide, comptant, paiement, règlement, payé',
   de: 'bar, bargeld, barzahlung, gegeben, geg, bezahlt',
   es: 'efectivo, entregado, entrega, contado, metálico, pagado',
   pt: 'dinheiro, numerário, entregue, recebido, pago',

@@ -42,6 +42,7 @@ describe('findTotalAmount', () => {
     ['a payment by an unnamed method', 'TOTAL 12,40 | REGLEMENT 50,00'],
     ['the amount paid before change', 'TOTAL 12.40 | AMOUNT PAID 50.00 | CHANGE 37.60'],
     ['the tax on the same line', 'TOTAL 12,40 € dont TVA 2,07 €'],
+    ['a tax whose keyword is misread', 'TOTAL 12,40 | A 20 2,07 | TOTAL TUA 2,07 | CASH | 2,07'],
     ['savings', 'TOTAL 12.40 | TOTAL SAVINGS 31.00'],
     ['a loyalty balance', 'TOTAL 12,40 | SOLDE FIDELITE TOTAL 88,10'],
     ['share capital', 'Capital social 50.000,00 | Total 12,40'],
@@ -60,6 +61,12 @@ describe('findTotalAmount', () => {
       'Subtotal | Tax | Total | Cash | 11.50 | 0.90 | 12.40 | 20.00',
     ],
     ['before its label', '12.40 | TOTAL | 2.07 | VAT | 12.40 | VISA'],
+    ['before its label, without a payment', '12.40 | TOTAL | 2.07 | VAT'],
+    ['beside one other line in each column', 'Pen 10,40 | Ink pad | TOTAL | 2,00 | 12,40'],
+    [
+      'after the footer, with a discount',
+      'Pencil | Paper | Total | Coupon | To pay | Visa | Thank you | Goodbye | 4.00 | 10.40 | 14.40 | 2.00 | 12.40 | 12.40',
+    ],
     ['after a column of prices', 'Pen | Ink | Pad | SUMME | 2,00 | 4,10 | 6,30 | 12,40'],
   ])('finds a total that is printed %s', (_, text) => {
     expect(findAmountInText(text)).toBe(1240);
@@ -87,6 +94,16 @@ describe('findTotalAmount', () => {
 
   it('prefers the card payment to a misread total when the items confirm it', () => {
     expect(findAmountInText('Pen 2,00 | Ink 10,40 | TOTAL 72,40 | CB 12,40')).toBe(1240);
+  });
+
+  it('corrects a misread digit in the total from the subtotal and the items', () => {
+    expect(findAmountInText('Pen 2,00 | Ink 5,40 | SUBTOTAL 7,40 | TOTAL 1,40')).toBe(740);
+  });
+
+  it('keeps a total that resembles the subtotal when the payment repeats it', () => {
+    const text = 'Pen 2,00 | Ink 5,40 | SUBTOTAL 7,40 | TOTAL 1,40 | VISA 1,40';
+
+    expect(findAmountInText(text)).toBe(140);
   });
 
   it('reads a total whose keyword is illegible from the cash and the change', () => {

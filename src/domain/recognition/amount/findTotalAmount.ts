@@ -2,17 +2,24 @@ import type { Cents } from '../../money/Cents';
 import { listRepeatedValues } from '../listRepeatedValues';
 import { selectBestCandidate } from '../selectBestCandidate';
 import type { ReceiptLine } from '../text/ReceiptLine';
-import { readAmountRows, type AmountRow } from './AmountRow';
-import { listCashPayments, listValues, type PrintedAmount } from './PrintedAmount';
+import { isBareAmount, isBareLabel, readAmountRows, type AmountRow } from './AmountRow';
 import {
-  isAdjustment,
+  findLargest,
+  listCashPayments,
+  listTotals,
+  listValues,
+  type PrintedAmount,
+} from './PrintedAmount';
+import {
   isCashPayment,
+  listAdjustments,
   listGrossAmounts,
   listItemSums,
   listTriples,
   type AmountTriple,
 } from './amountArithmetic';
 import { isTotalRole, type AmountRole } from './classifyLabel';
+import { correctMisreadTotals } from './correctMisreadTotals';
 import { labelAmounts } from './labelAmounts';
 
 interface AmountAnalysis {
@@ -20,32 +27,38 @@ interface AmountAnalysis {
   totals: Cents[];
   /** Whether a total keyword is printed but no amount could be paired with it. */
   hasDetachedTotalLabel: boolean;
+  hasSeparateColumns: boolean;
   /** Total, cash tendered and change. */
   cashPayments: AmountTriple[];
-  /** A total, the discount, tax, tip or rounding applied to it, and the total that replaces it. */
+  /** Total, adjustment and adjusted total. */
   adjustments: AmountTriple[];
 }
 
 const EXCLUDED_ROLES: (AmountRole | null)[] = ['tax', 'change', 'tip', 'unrelated'];
+const MIN_DETACHED_LABEL_FRACTION = 0.75;
 
-function findLargest(values: Cents[]): Cents {
-  return values.reduce((largest, value) => Math.max(largest, value), 0);
+function hasMostlyDetachedLabels(rows: AmountRow[]): boolean {
+  const labelRows = rows.filter(({ role }) => role !== null);
+  const detachedRows = rows.filter(
+    (row, index) => isBareLabel(row) && !isBareAmount(rows[index + 1]),
+  );
+  return detachedRows.length > labelRows.length * MIN_DETACHED_LABEL_FRACTION;
 }
 
 function analyzeAmounts(rows: AmountRow[]): AmountAnalysis {
-  const amounts = labelAmounts(rows);
-  const totals = new Set([...listValues(amounts, 'amountDue'), ...listValues(amounts, 'total')]);
-  const triples = listTriples(amounts);
+  const amounts = correctMisreadTotals(labelAmounts(rows));
+  const totals = new Set(listTotals(amounts));
   const isCashMentioned = rows.some(({ role }) => role === 'cash' || role === 'change');
-  const cashPayments = isCashMentioned ? triples.filter(isCashPayment) : [];
+  const cashPayments = isCashMentioned ? listTriples(amounts).filter(isCashPayment) : [];
   return {
     amounts,
     totals: [...totals],
     hasDetachedTotalLabel: totals.size === 0 && rows.some(({ role }) => isTotalRole(role)),
+    hasSeparateColumns: hasMostlyDetachedLabels(rows),
     cashPayments: cashPayments.filter(
       ([, cash, change]) => change.role === 'change' || !totals.has(cash.cents),
     ),
-    adjustments: triples.filter(isAdjustment),
+    adjustments: listAdjustments(amounts),
   };
 }
 
@@ -58,24 +71,38 @@ function listCandidates({ amounts, cashPayments, adjustments }: AmountAnalysis):
     .filter((cents) => !tenderedCash.has(cents) && !replacedTotals.has(cents));
 }
 
+function findLargestCandidate(values: Cents[], candidates: Set<Cents>): Cents {
+  return findLargest(values.filter((value) => candidates.has(value)));
+}
+
 /** Returns the values that each kind of evidence supports, with the strongest kind first. */
 function collectEvidence(
-  { amounts, totals, hasDetachedTotalLabel, cashPayments, adjustments }: AmountAnalysis,
-  largestCandidate: Cents,
+  analysis: AmountAnalysis,
+  candidates: Set<Cents>,
 ): Record<string, Cents[]> {
+  const { amounts, totals, cashPayments, adjustments } = analysis;
   const values = amounts.map(({ cents }) => cents);
+  const netPlusTax = listGrossAmounts(amounts);
+  const sumOfItems = listItemSums(values);
+  const repeated = listRepeatedValues(values);
+  const largest = findLargest([...candidates]);
+  const largestConfirmed = findLargestCandidate(
+    [...netPlusTax, ...sumOfItems, ...repeated],
+    candidates,
+  );
   return {
     labelledAsDue: listValues(amounts, 'amountDue'),
     followedByCashAndChange: cashPayments.map(([total]) => total.cents),
     paidByCard: listValues(amounts, 'card'),
     labelledAsTotal: totals,
     paidInCash: listCashPayments(amounts),
-    netPlusTax: listGrossAmounts(amounts),
+    netPlusTax,
     adjusted: adjustments.map(([, , adjustedTotal]) => adjustedTotal.cents),
-    sumOfItems: listItemSums(values),
-    repeated: listRepeatedValues(values),
+    sumOfItems,
+    repeated,
     onlyAmount: values.length === 1 ? values : [],
-    largest: hasDetachedTotalLabel || totals.includes(largestCandidate) ? [largestCandidate] : [],
+    largest: analysis.hasDetachedTotalLabel || totals.includes(largest) ? [largest] : [],
+    largestConfirmed: analysis.hasSeparateColumns ? [largestConfirmed] : [],
   };
 }
 
@@ -83,9 +110,9 @@ function collectEvidence(
 export function findTotalAmount(lines: ReceiptLine[]): Cents | null {
   const analysis = analyzeAmounts(readAmountRows(lines));
   const candidates = new Set(listCandidates(analysis));
-  const evidence = Object.values(collectEvidence(analysis, findLargest([...candidates])));
+  const evidence = Object.values(collectEvidence(analysis, candidates));
   const nominees = evidence
-    .map((values) => findLargest(values.filter((value) => candidates.has(value))))
+    .map((values) => findLargestCandidate(values, candidates))
     .filter((nominee) => nominee > 0);
   const rules = evidence.map((values) => (nominee: Cents) => values.includes(nominee));
   return selectBestCandidate(nominees, rules);
