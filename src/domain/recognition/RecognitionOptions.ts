@@ -1,7 +1,7 @@
 import type { IsoDate } from '../calendar/IsoDate';
 import type { Language } from '../preferences/Language';
 
-/** `language` and `region` only decide the order of day and month when the receipt does not. */
+/** `language` and `region` only settle what a receipt leaves ambiguous: `03/04/2026` or `$`. */
 export interface RecognitionOptions {
   today: IsoDate;
   language: Language;

@@ -24,7 +24,7 @@ export function parseReceiptText(blocks: string[], options: RecognitionOptions):
   const lines = splitIntoLines(blocks);
   const merchant = findMerchant(lines);
   const date = findPurchaseDate(lines, options);
-  const currency = findCurrency(lines, date ?? options.today);
+  const currency = findCurrency(lines, date ?? options.today, options.region);
   const amount = findTotalAmount(currency ? removeOtherCurrencies(lines, currency) : lines);
   return { merchant, date, amount, categoryId: findCategoryId(lines, merchant), currency };
 }

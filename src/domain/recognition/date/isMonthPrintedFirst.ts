@@ -1,12 +1,7 @@
 import type { RecognitionOptions } from '../RecognitionOptions';
+import { US_CITY_LINE } from '../currency/countryMarkers';
 import type { ReceiptLine } from '../text/ReceiptLine';
 
-const US_STATE_CODES =
-  `AK AL AR AZ CA CO CT DC DE FL GA HI IA ID IL IN KS KY LA MA MD ME MI MN MO MS
-  MT NC ND NE NH NJ NM NV NY OH OK OR PA RI SC SD TN TX UT VA VT WA WI WV WY`.split(/\s+/);
-const US_CITY_LINE = new RegExp(
-  String.raw`[A-Z]{3}, ?(?:${US_STATE_CODES.join('|')})\.? ?\d{5}(?!\d)`,
-);
 const EURO_OR_POUND_AMOUNT = /[€£] ?\d+\.\d\d|\d\.\d\d ?(?:€|EUR)/;
 const DECIMAL_COMMA = /\d,\d\d(?!\d)/g;
 const DECIMAL_POINT = /\d\.\d\d(?![\d.])/g;
