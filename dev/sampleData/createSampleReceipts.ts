@@ -1,11 +1,11 @@
-import { bytesToHex } from '@noble/hashes/utils.js';
 import { shiftDate, type IsoDate } from '../../src/domain/calendar/IsoDate';
 import { getFirstDate, getMonth, type IsoMonth } from '../../src/domain/calendar/IsoMonth';
 import type { Receipt } from '../../src/domain/receipt/Receipt';
 import { suggestClaimedAmount } from '../../src/domain/receipt/claimedAmount';
+import { createReceiptPath } from '../../src/domain/receipt/receiptFiles';
 import { DEFAULT_CATEGORIES } from '../../src/domain/records/defaultRecords';
-import { RECEIPTS_DIRECTORY } from '../../src/domain/records/storedFilePaths';
 import type { DeviceAdapters } from '../../src/infrastructure/device/DeviceAdapters';
+import { calculateChecksum } from '../../src/services/files/calculateChecksum';
 import { drawPurchaseReceipt } from './drawPurchaseReceipt';
 import { RATE_PERIOD } from './sampleCatalog';
 import {
@@ -23,7 +23,7 @@ async function createConfirmedReceipt(
   date: IsoDate,
 ): Promise<Receipt> {
   const id = cryptography.createUuid();
-  const imagePath = `${RECEIPTS_DIRECTORY}/${id}.jpg`;
+  const imagePath = createReceiptPath(id, 'jpg');
   const imageBytes = await fileStorage.readBytes(drawPurchaseReceipt(purchase, date));
   await fileStorage.writeBytes(fileStorage.getDocumentUri(imagePath), imageBytes);
 
@@ -34,7 +34,7 @@ async function createConfirmedReceipt(
     id,
     month: getMonth(date),
     imagePath,
-    fileHash: bytesToHex(await cryptography.calculateSha256(imageBytes)),
+    fileHash: await calculateChecksum(cryptography, imageBytes),
     merchant,
     date,
     ...invoice,

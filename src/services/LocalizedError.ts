@@ -11,3 +11,7 @@ export class LocalizedError extends Error {
     this.values = values;
   }
 }
+
+export function hasMessageKey(error: unknown, messageKey: ParseKeys): boolean {
+  return error instanceof LocalizedError && error.messageKey === messageKey;
+}

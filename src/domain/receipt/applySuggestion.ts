@@ -2,20 +2,12 @@ import { findById } from '../catalog/Catalog';
 import type { Receipt, ReceiptSuggestion } from './Receipt';
 import { suggestClaimedAmount, type ClaimRules } from './claimedAmount';
 
-/**
- * Fills the fields of `receipt` from `suggestion`. A field that the suggestion lacks keeps its
- * value, and so does every field of a receipt that the user has confirmed before.
- */
+/** Fills the fields of an unconfirmed `receipt`. A field that `suggestion` lacks keeps its value. */
 export function applySuggestion(
   receipt: Receipt,
   suggestion: ReceiptSuggestion,
   rules: ClaimRules,
 ): Receipt {
-  const recognizedReceipt: Receipt = { ...receipt, status: 'needsReview', suggested: suggestion };
-  // Only a confirmation sets claimCurrency; a currency change then asks for another review.
-  if (receipt.claimCurrency !== null) {
-    return recognizedReceipt;
-  }
   const category = findById(rules.categories, suggestion.categoryId);
   const fields = {
     merchant: suggestion.merchant ?? receipt.merchant,
@@ -24,5 +16,6 @@ export function applySuggestion(
     invoiceCurrency: suggestion.amount === null ? receipt.invoiceCurrency : suggestion.currency,
     categoryId: category && !category.archived ? category.id : receipt.categoryId,
   };
-  return { ...recognizedReceipt, ...fields, claimedAmount: suggestClaimedAmount(fields, rules) };
+  const claimedAmount = suggestClaimedAmount(fields, rules);
+  return { ...receipt, ...fields, claimedAmount, status: 'needsReview', suggested: suggestion };
 }

@@ -8,7 +8,7 @@ export interface VersionedRecord<Type extends RecordType = RecordType> {
   type: Type;
   /** The record's primary key as a string. */
   key: string;
-  /** A deleted record keeps its last data. */
+  /** For a deleted record, what `getRetainedData` keeps. */
   data: RecordsByType[Type];
   /** Milliseconds since the epoch; 0 for a default that the user never changed. */
   updatedAt: number;

@@ -1,6 +1,7 @@
 import type { IsoMonth } from '../calendar/IsoMonth';
 import type { MileageYear } from '../mileage/MileageYear';
 import type { Cents, CurrencyCode } from '../money/Cents';
+import type { CurrencyTotal } from '../money/sumByCurrency';
 
 export interface ActivityTotals {
   hours: number;
@@ -22,7 +23,7 @@ export interface YearSummary extends ActivityTotals {
   /** January to December. */
   months: MonthSummary[];
   /** The sum of the months' grand totals for each currency, in order of first use. */
-  grandTotals: { currency: CurrencyCode; amount: Cents }[];
+  grandTotals: CurrencyTotal[];
   mileageYear: MileageYear;
   /** The yearly counter: `startingKm` plus the distance logged from `startMonth` on. */
   counterKm: number;

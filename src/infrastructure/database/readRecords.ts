@@ -1,4 +1,4 @@
-import { and, eq, isNull, type SQL } from 'drizzle-orm';
+import { and, count, eq, gt, inArray, isNull, type SQL } from 'drizzle-orm';
 import type { RecordsByType, RecordType } from '../../domain/records/RecordType';
 import type { VersionedRecord } from '../../domain/records/VersionedRecord';
 import type { Session } from './Database';
@@ -6,6 +6,8 @@ import { getRecordKey, RECORD_TABLES } from './recordTables';
 
 interface RecordQuery {
   where?: SQL;
+  /** The last key of the previous page. */
+  afterKey?: string;
   limit?: number;
 }
 
@@ -13,10 +15,11 @@ interface RecordQuery {
 export async function listVersionedRecords<Type extends RecordType>(
   session: Session,
   type: Type,
-  { where, limit }: RecordQuery = {},
+  { where, afterKey, limit }: RecordQuery = {},
 ): Promise<VersionedRecord<Type>[]> {
   const { table, keyColumn } = RECORD_TABLES[type];
-  const query = session.orm.select().from(table).where(where).orderBy(keyColumn);
+  const isAfterKey = afterKey === undefined ? undefined : gt(keyColumn, afterKey);
+  const query = session.orm.select().from(table).where(and(where, isAfterKey)).orderBy(keyColumn);
   const rows: Record<string, unknown>[] = await (limit === undefined ? query : query.limit(limit));
   return rows.map(({ updatedAt, deletedAt, isDirty, ...columns }) => {
     // The round-trip test in writeRecords.test.ts checks each table against its record type.
@@ -46,11 +49,11 @@ export async function findVersionedRecord<Type extends RecordType>(
 export async function listRecords<Type extends RecordType>(
   session: Session,
   type: Type,
-  { where, limit }: RecordQuery = {},
+  query: RecordQuery = {},
 ): Promise<RecordsByType[Type][]> {
   const records = await listVersionedRecords(session, type, {
-    where: and(isNull(RECORD_TABLES[type].table.deletedAt), where),
-    limit,
+    ...query,
+    where: and(isNull(RECORD_TABLES[type].table.deletedAt), query.where),
   });
   return records.map((record) => record.data);
 }
@@ -62,4 +65,27 @@ export async function findRecord<Type extends RecordType>(
 ): Promise<RecordsByType[Type] | undefined> {
   const record = await findVersionedRecord(session, type, key);
   return record?.deletedAt === null ? record.data : undefined;
+}
+
+/** Returns the stored records that have one of `keys`, including deleted ones. */
+export async function readRecordsByKey(
+  session: Session,
+  type: RecordType,
+  keys: string[],
+): Promise<Map<string, VersionedRecord>> {
+  const where = inArray(RECORD_TABLES[type].keyColumn, keys);
+  const records = await listVersionedRecords(session, type, { where });
+  return new Map(records.map((record) => [record.key, record]));
+}
+
+/** Counts the rows that match `where`, including deleted ones. */
+export async function countRows(session: Session, type: RecordType, where?: SQL): Promise<number> {
+  const { table } = RECORD_TABLES[type];
+  const [row] = await session.orm.select({ rowCount: count() }).from(table).where(where);
+  return row?.rowCount ?? 0;
+}
+
+/** Deleted records are not counted. */
+export function countRecords(session: Session, type: RecordType): Promise<number> {
+  return countRows(session, type, isNull(RECORD_TABLES[type].table.deletedAt));
 }

@@ -1,8 +1,8 @@
 import type { MonthArchive } from '../../domain/archive/MonthArchive';
 import type { VersionedRecord } from '../../domain/records/VersionedRecord';
 import type { Session } from '../../infrastructure/database/Database';
+import { listVersionedRecords } from '../../infrastructure/database/readRecords';
 import { RECORD_TYPES } from '../../infrastructure/database/recordTables';
-import { listRecordPage } from '../../infrastructure/database/repositories/dataRepository';
 import { throwIfCancelled } from '../Progress';
 import type { RecordPageEntry } from './backupFormat';
 import type { AddContent } from './writeBackupFile';
@@ -27,12 +27,12 @@ export async function addRecordPages(
 ): Promise<RecordPageEntry[]> {
   const pages: RecordPageEntry[] = [];
   for (const type of RECORD_TYPES) {
-    const pageSize = type === 'monthArchive' ? ARCHIVES_PER_PAGE : RECORDS_PER_PAGE;
-    let records = await listRecordPage(session, type, pageSize);
+    const limit = type === 'monthArchive' ? ARCHIVES_PER_PAGE : RECORDS_PER_PAGE;
+    let records = await listVersionedRecords(session, type, { limit });
     while (records.length > 0) {
       throwIfCancelled(signal);
       pages.push({ type, sha256: await addContent(JSON.stringify(records.map(removeZipPath))) });
-      records = await listRecordPage(session, type, pageSize, records.at(-1)?.key);
+      records = await listVersionedRecords(session, type, { afterKey: records.at(-1)?.key, limit });
     }
   }
   return pages;

@@ -1,6 +1,4 @@
-import { hex } from '@scure/base';
 import type { RecordType } from '../../domain/records/RecordType';
-import type { Cryptography } from '../../infrastructure/device/cryptography/Cryptography';
 
 /** "MNSO" in ASCII, stored in the SQLite header. */
 export const BACKUP_APPLICATION_ID = 0x4d4e534f;
@@ -31,12 +29,4 @@ export interface BackupManifest {
   createdAt: number;
   recordPages: RecordPageEntry[];
   files: FileEntry[];
-}
-
-export async function calculateChecksum(
-  cryptography: Cryptography,
-  content: BackupContent,
-): Promise<string> {
-  const bytes = typeof content === 'string' ? new TextEncoder().encode(content) : content;
-  return hex.encode(await cryptography.calculateSha256(bytes));
 }

@@ -1,7 +1,7 @@
 import type { RecordType } from '../../domain/records/RecordType';
 import type { VersionedRecord } from '../../domain/records/VersionedRecord';
 import type { Session } from '../../infrastructure/database/Database';
-import { readRecordsByKey } from '../../infrastructure/database/repositories/dataRepository';
+import { readRecordsByKey } from '../../infrastructure/database/readRecords';
 import { DEFAULT_RECORD_TIME } from '../../infrastructure/database/writeRecords';
 
 interface RecordComparison {

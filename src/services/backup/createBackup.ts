@@ -6,13 +6,13 @@ import { listReferencedPaths } from '../../infrastructure/database/repositories/
 import type { FileStorage } from '../../infrastructure/device/fileStorage/FileStorage';
 import type { ProgressOptions } from '../Progress';
 import type { ServiceContext } from '../ServiceContext';
-import { EXPORTS_DIRECTORY } from '../export/createFileAtomically';
+import { EXPORTS_DIRECTORY } from '../files/createFileAtomically';
+import { readStoredFileSizes } from '../files/readStoredFileSizes';
 import { downloadMissingFiles } from '../sync/downloadMissingFiles';
 import { addRecordPages } from './addRecordPages';
 import { assertFreeSpace } from './assertFreeSpace';
 import type { FileEntry } from './backupFormat';
 import { createStepReporter } from './createStepReporter';
-import { readStoredFileSizes } from './readStoredFileSizes';
 import { writeBackupFile, type AddContent } from './writeBackupFile';
 
 /** The subdirectory of the cache that holds the latest backup until the next launch. */

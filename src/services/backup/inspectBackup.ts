@@ -6,13 +6,13 @@ import type { FileStorage } from '../../infrastructure/device/fileStorage/FileSt
 import type { ProgressOptions } from '../Progress';
 import type { ServiceContext } from '../ServiceContext';
 import type { DataCounts } from '../data/loadDataOverview';
+import { readStoredFileSizes } from '../files/readStoredFileSizes';
 import { assertFreeSpace } from './assertFreeSpace';
 import type { FileEntry } from './backupFormat';
 import { compareWithStoredRecords } from './compareWithStoredRecords';
 import { createStepReporter } from './createStepReporter';
 import { findRateConflict, type RateConflict } from './findRateConflict';
 import { readBackupFile, type BackupReader } from './readBackupFile';
-import { readStoredFileSizes } from './readStoredFileSizes';
 
 export interface BackupSummary extends DataCounts {
   /** Milliseconds since the epoch. */

@@ -1,6 +1,6 @@
 import { FIRST_PERIOD_START_MONTH, type RatePeriod } from '../../domain/rates/RatePeriod';
 import type { VersionedRecord } from '../../domain/records/VersionedRecord';
-import { listRecordPaths } from '../../domain/sync/listRecordPaths';
+import { listRecordPaths } from '../../domain/records/listRecordPaths';
 import type { Transaction } from '../../infrastructure/database/Database';
 import { listRecords } from '../../infrastructure/database/readRecords';
 import { removeUploadedPath } from '../../infrastructure/database/repositories/syncRepository';

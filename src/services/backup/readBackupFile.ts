@@ -1,14 +1,14 @@
 import { RECORD_SCHEMA_VERSION, type VersionedRecord } from '../../domain/records/VersionedRecord';
 import { STORED_FILE_PATH } from '../../domain/records/storedFilePaths';
+import { isValidRecord } from '../../infrastructure/database/isValidRecord';
 import { RECORD_TYPES } from '../../infrastructure/database/recordTables';
 import type { DeviceAdapters } from '../../infrastructure/device/DeviceAdapters';
 import type { Cryptography } from '../../infrastructure/device/cryptography/Cryptography';
 import type { SqliteConnection } from '../../infrastructure/device/sqlite/Sqlite';
 import { LocalizedError } from '../LocalizedError';
-import { isValidRecord } from '../sync/engine/isValidRecord';
+import { calculateChecksum } from '../files/calculateChecksum';
 import {
   BACKUP_APPLICATION_ID,
-  calculateChecksum,
   type BackupContent,
   type BackupManifest,
   type FileEntry,

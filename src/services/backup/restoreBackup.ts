@@ -2,15 +2,15 @@ import { updateDeviceSetting } from '../../infrastructure/database/deviceSetting
 import { removeUploadedPath } from '../../infrastructure/database/repositories/syncRepository';
 import type { ProgressOptions } from '../Progress';
 import type { ServiceContext } from '../ServiceContext';
-import { createFileAtomically } from '../export/createFileAtomically';
 import { discardFile } from '../export/discardFile';
+import { createFileAtomically } from '../files/createFileAtomically';
+import { deleteOrphanedFiles } from '../files/deleteOrphanedFiles';
+import { readStoredFileSizes } from '../files/readStoredFileSizes';
 import { PREFERENCES_SETTING } from '../preferences/preferences';
-import { deleteOrphanedFiles } from '../startup/createFileCleanup';
 import { createStepReporter } from './createStepReporter';
 import type { RateSource } from './findRateConflict';
 import { mergeBackupRecords } from './mergeBackupRecords';
 import { readBackupFile, type BackupReader } from './readBackupFile';
-import { readStoredFileSizes } from './readStoredFileSizes';
 
 interface RestoreOptions extends ProgressOptions {
   /** Also restores the records that were deleted after the backup. */

@@ -1,9 +1,9 @@
 import { RECORD_SCHEMA_VERSION } from '../../domain/records/VersionedRecord';
 import type { DeviceAdapters } from '../../infrastructure/device/DeviceAdapters';
-import { createFileAtomically } from '../export/createFileAtomically';
+import { calculateChecksum } from '../files/calculateChecksum';
+import { createFileAtomically } from '../files/createFileAtomically';
 import {
   BACKUP_APPLICATION_ID,
-  calculateChecksum,
   CREATE_BACKUP_TABLES,
   type BackupContent,
   type BackupManifest,

@@ -1,5 +1,5 @@
 import { STORED_FILE_DIRECTORIES } from '../../domain/records/storedFilePaths';
-import { deleteAllRows } from '../../infrastructure/database/repositories/dataRepository';
+import { deleteAllRows } from '../../infrastructure/database/deleteAllRows';
 import type { AppServices } from '../AppServices';
 import { LocalizedError } from '../LocalizedError';
 import type { ServiceContext } from '../ServiceContext';

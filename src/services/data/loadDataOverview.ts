@@ -1,6 +1,6 @@
 import { readDeviceSetting } from '../../infrastructure/database/deviceSettings';
-import { countRecords } from '../../infrastructure/database/repositories/dataRepository';
-import { listArchivedMonths } from '../../infrastructure/database/repositories/monthRepository';
+import { countRecords } from '../../infrastructure/database/readRecords';
+import { listArchivedMonths } from '../../infrastructure/database/repositories/archiveRepository';
 import type { ServiceContext } from '../ServiceContext';
 import { BACKUP_SETTING } from '../backup/shareBackup';
 

@@ -1,6 +1,7 @@
 import Big from 'big.js';
 import slugify from 'slugify';
 import type { Cents } from '../../domain/money/Cents';
+import { isPdfPath } from '../../domain/receipt/receiptFiles';
 import type { MonthlyReport, ReportReceipt } from '../../domain/report/MonthlyReport';
 
 const MAX_SLUG_LENGTH = 40;
@@ -37,7 +38,8 @@ export function getReceiptEntryName(receipt: ReportReceipt, report: MonthlyRepor
     createSlug(receipt.merchant) || EMPTY_MERCHANT_SLUG,
     formatDecimalAmount(receipt.invoiceAmount ?? 0),
   ];
-  return `receipts/${parts.join('_')}.${receipt.imagePath?.endsWith('.pdf') ? 'pdf' : 'jpg'}`;
+  const extension = isPdfPath(receipt.imagePath ?? '') ? 'pdf' : 'jpg';
+  return `receipts/${parts.join('_')}.${extension}`;
 }
 
 /** Returns a name such as `Mensio_2027-03_zoe-martin.zip`. */

@@ -1,16 +1,12 @@
 import type { IsoMonth } from '../../domain/calendar/IsoMonth';
 import { findClosedArchive } from '../../infrastructure/database/repositories/archiveRepository';
-import { LocalizedError } from '../LocalizedError';
+import { hasMessageKey } from '../LocalizedError';
 import type { ProgressOptions } from '../Progress';
 import type { ServiceContext } from '../ServiceContext';
+import { createFileAtomically, EXPORTS_DIRECTORY } from '../files/createFileAtomically';
 import { loadMonthlyReport } from '../report/loadMonthlyReport';
-import { createFileAtomically, EXPORTS_DIRECTORY } from './createFileAtomically';
 import { getZipFileName } from './exportFileNames';
 import { writeReportZip } from './writeReportZip';
-
-function isMissingFileError(error: unknown): boolean {
-  return error instanceof LocalizedError && error.messageKey === 'export.errors.missingFile';
-}
 
 async function findStoredZipUri(
   { database, adapters: { fileStorage } }: ServiceContext,
@@ -40,8 +36,11 @@ export async function exportMonth(
   try {
     await writeReportZip(context, report, zipUri, options);
   } catch (error) {
+    if (!hasMessageKey(error, 'export.errors.missingFile')) {
+      throw error;
+    }
     // The ZIP stored with an archive still contains a receipt whose own file is lost.
-    const storedZipUri = isMissingFileError(error) && (await findStoredZipUri(context, month));
+    const storedZipUri = await findStoredZipUri(context, month);
     if (!storedZipUri) {
       throw error;
     }

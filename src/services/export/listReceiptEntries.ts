@@ -3,9 +3,9 @@ import type { MonthlyReport, ReportReceipt } from '../../domain/report/MonthlyRe
 import type { Localization } from '../../i18n/createLocalization';
 import { LocalizedError } from '../LocalizedError';
 import type { ServiceContext } from '../ServiceContext';
+import { yieldToEventLoop } from '../yieldToEventLoop';
 import { getReceiptEntryName } from './exportFileNames';
 import type { ZipEntry } from './writeZip';
-import { yieldToEventLoop } from './yieldToEventLoop';
 
 /** `getFileSize` blocks on a phone. */
 const RECEIPTS_PER_YIELD = 50;

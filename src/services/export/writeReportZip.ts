@@ -4,17 +4,17 @@ import type { Localization } from '../../i18n/createLocalization';
 import { LocalizedError } from '../LocalizedError';
 import { throwIfCancelled, type ProgressOptions } from '../Progress';
 import type { ServiceContext } from '../ServiceContext';
+import { createFileAtomically } from '../files/createFileAtomically';
 import { loadLocalization } from '../preferences/preferences';
 import { assertNoDuplicateClaim } from '../report/duplicateClaims';
 import { downloadMissingFiles } from '../sync/downloadMissingFiles';
+import { yieldToEventLoop } from '../yieldToEventLoop';
 import { buildReportCsv } from './buildReportCsv';
-import { createFileAtomically } from './createFileAtomically';
 import { discardFile } from './discardFile';
 import { listReceiptEntries } from './listReceiptEntries';
 import { buildReportHtml } from './pdf/buildReportHtml';
 import { getPageSize } from './pdf/pageLayout';
 import { writeZip, type ZipEntry } from './writeZip';
-import { yieldToEventLoop } from './yieldToEventLoop';
 
 function assertReceiptsConfirmed({ warnings }: MonthlyReport): void {
   const [receiptId] = warnings.unconfirmedReceiptIds;

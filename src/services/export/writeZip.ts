@@ -1,7 +1,7 @@
 import JSZip from 'jszip';
 import type { FileWriter } from '../../infrastructure/device/fileStorage/FileStorage';
 import { throwIfCancelled, type ProgressOptions } from '../Progress';
-import { yieldToEventLoop } from './yieldToEventLoop';
+import { yieldToEventLoop } from '../yieldToEventLoop';
 
 const TIME_SLICE_MS = 30;
 const MILLISECONDS_PER_MINUTE = 60_000;

@@ -1,6 +1,6 @@
 import type { IsoMonth } from '../../domain/calendar/IsoMonth';
 import type { Session } from '../../infrastructure/database/Database';
-import { listArchivedMonths } from '../../infrastructure/database/repositories/monthRepository';
+import { listArchivedMonths } from '../../infrastructure/database/repositories/archiveRepository';
 import { LocalizedError } from '../LocalizedError';
 
 /** Every service that edits a day or a receipt calls this inside its transaction. */

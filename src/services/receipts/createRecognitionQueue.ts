@@ -1,7 +1,7 @@
-import { Mutex } from 'async-mutex';
 import { findPendingReceipt } from '../../infrastructure/database/repositories/receiptRepository';
 import type { BackgroundTask } from '../BackgroundTask';
 import type { ServiceContext } from '../ServiceContext';
+import { createSerialRunner } from '../createSerialRunner';
 import { recognizeReceipt } from './recognizeReceipt';
 
 async function recognizePendingReceipts(
@@ -20,22 +20,19 @@ async function recognizePendingReceipts(
 /** Returns a function that stops the processing. */
 function startProcessing(context: ServiceContext): () => void {
   const controller = new AbortController();
-  const mutex = new Mutex();
-
-  function scheduleRun(): void {
-    // After a failed write the receipt stays pending until the next change or launch.
-    mutex
-      .runExclusive(() => recognizePendingReceipts(context, controller.signal))
-      .catch((error: unknown) => context.adapters.crashReporter.captureError(error));
-  }
+  // After a failed write the receipt stays pending until the next change or launch.
+  const { requestRun } = createSerialRunner(
+    () => recognizePendingReceipts(context, controller.signal),
+    context.adapters.crashReporter.captureError,
+  );
 
   // A write waits for its listeners, so this one must not wait for the run.
   const removeListener = context.database.addChangeListener((topics) => {
     if (topics.includes('receipt') || topics.includes('monthArchive')) {
-      scheduleRun();
+      requestRun();
     }
   });
-  scheduleRun();
+  requestRun();
 
   return () => {
     removeListener();

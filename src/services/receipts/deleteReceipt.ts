@@ -1,6 +1,6 @@
 import { deleteRecord } from '../../infrastructure/database/writeRecords';
 import type { ServiceContext } from '../ServiceContext';
-import { deleteFileIfUnreferenced } from './fileCleanup';
+import { deleteFileIfUnreferenced } from '../files/deleteFileIfUnreferenced';
 import { readEditableReceipt } from './receiptGuards';
 
 export async function deleteReceipt(context: ServiceContext, receiptId: string): Promise<void> {

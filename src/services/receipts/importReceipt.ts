@@ -1,4 +1,3 @@
-import { bytesToHex } from '@noble/hashes/utils.js';
 import type { IsoMonth } from '../../domain/calendar/IsoMonth';
 import { MAX_IMPORT_FILE_MEGABYTES } from '../../domain/limits';
 import { createEmptyReceipt } from '../../domain/receipt/createEmptyReceipt';
@@ -10,6 +9,7 @@ import {
 import type { DeviceAdapters } from '../../infrastructure/device/DeviceAdapters';
 import { LocalizedError } from '../LocalizedError';
 import type { ServiceContext } from '../ServiceContext';
+import { calculateChecksum } from '../files/calculateChecksum';
 import { appendReceipt } from './appendReceipt';
 import { storeReceiptFile, type TemporaryFile } from './storeReceiptFile';
 
@@ -58,7 +58,7 @@ export async function importReceipt(
 ): Promise<string> {
   const { adapters } = context;
   const bytes = await readSourceBytes(adapters, sourceUri);
-  const fileHash = bytesToHex(await adapters.cryptography.calculateSha256(bytes));
+  const fileHash = await calculateChecksum(adapters.cryptography, bytes);
   const file = await prepareFile(adapters, sourceUri, bytes);
   const receipt = createEmptyReceipt(adapters.cryptography.createUuid(), month);
   await storeReceiptFile(context, file, (transaction, imagePath) =>

@@ -4,8 +4,8 @@ import type { PickedFile } from '../../infrastructure/device/filePicker/FilePick
 import { LocalizedError } from '../LocalizedError';
 import { throwIfCancelled, type ProgressOptions } from '../Progress';
 import type { ServiceContext } from '../ServiceContext';
+import { discardFile } from '../export/discardFile';
 import { toLocalizedError } from '../toLocalizedError';
-import { deleteTemporaryFile } from './fileCleanup';
 import { importReceipt } from './importReceipt';
 import { assertMonthAccepts } from './receiptGuards';
 
@@ -55,6 +55,6 @@ export async function importReceipts(
     await context.database.read((session) => assertMonthAccepts(session, month, files.length));
     return await importEachFile(context, request, options);
   } finally {
-    await Promise.all(files.map((file) => deleteTemporaryFile(context, file.uri)));
+    await Promise.all(files.map((file) => discardFile(context.adapters, file.uri)));
   }
 }

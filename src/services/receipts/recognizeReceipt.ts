@@ -3,7 +3,7 @@ import { applySuggestion } from '../../domain/receipt/applySuggestion';
 import { isPdfPath } from '../../domain/receipt/receiptFiles';
 import { suggestReceiptFields } from '../../domain/recognition/suggestReceiptFields';
 import { findRecord } from '../../infrastructure/database/readRecords';
-import { listArchivedMonths } from '../../infrastructure/database/repositories/monthRepository';
+import { listArchivedMonths } from '../../infrastructure/database/repositories/archiveRepository';
 import type { PendingReceipt } from '../../infrastructure/database/repositories/receiptRepository';
 import { saveRecord, toAutomaticWrite } from '../../infrastructure/database/writeRecords';
 import type { DeviceAdapters } from '../../infrastructure/device/DeviceAdapters';

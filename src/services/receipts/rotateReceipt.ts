@@ -1,7 +1,7 @@
 import { isPdfPath, MAX_RECEIPT_PIXEL_COUNT } from '../../domain/receipt/receiptFiles';
 import { saveRecord } from '../../infrastructure/database/writeRecords';
 import type { ServiceContext } from '../ServiceContext';
-import { deleteFileIfUnreferenced } from './fileCleanup';
+import { deleteFileIfUnreferenced } from '../files/deleteFileIfUnreferenced';
 import { readEditableReceipt } from './receiptGuards';
 import { storeReceiptFile } from './storeReceiptFile';
 

@@ -1,7 +1,7 @@
 import type { IsoMonth } from '../../domain/calendar/IsoMonth';
 import type { CameraHandle } from '../../infrastructure/device/camera/Camera';
 import type { ServiceContext } from '../ServiceContext';
-import { deleteTemporaryFile } from './fileCleanup';
+import { discardFile } from '../export/discardFile';
 import { importReceipt } from './importReceipt';
 
 /** Takes a photo, stores it as a `pending` receipt of `month`, and returns the receipt's id. */
@@ -14,6 +14,6 @@ export async function scanReceipt(
   try {
     return await importReceipt(context, month, photoUri);
   } finally {
-    await deleteTemporaryFile(context, photoUri);
+    await discardFile(context.adapters, photoUri);
   }
 }

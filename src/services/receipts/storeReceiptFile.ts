@@ -1,7 +1,8 @@
 import { createReceiptPath } from '../../domain/receipt/receiptFiles';
 import type { Transaction } from '../../infrastructure/database/Database';
 import type { ServiceContext } from '../ServiceContext';
-import { deleteFileIfUnreferenced, deleteTemporaryFile } from './fileCleanup';
+import { discardFile } from '../export/discardFile';
+import { deleteFileIfUnreferenced } from '../files/deleteFileIfUnreferenced';
 
 export interface TemporaryFile {
   uri: string;
@@ -26,7 +27,7 @@ export async function storeReceiptFile(
       await database.write((transaction) => writeRow(transaction, imagePath));
     });
   } catch (error) {
-    await deleteTemporaryFile(context, file.uri);
+    await discardFile(adapters, file.uri);
     await deleteFileIfUnreferenced(context, imagePath);
     throw error;
   }

@@ -2,10 +2,8 @@ import { shiftDate, toIsoDate } from '../../domain/calendar/IsoDate';
 import { getMonth } from '../../domain/calendar/IsoMonth';
 import { PLANNED_DAY_COUNT, planReminders } from '../../domain/reminders/planReminders';
 import type { Localization } from '../../i18n/createLocalization';
-import {
-  listArchivedMonths,
-  listDaysBetween,
-} from '../../infrastructure/database/repositories/monthRepository';
+import { listArchivedMonths } from '../../infrastructure/database/repositories/archiveRepository';
+import { listDaysBetween } from '../../infrastructure/database/repositories/monthRepository';
 import type { ScheduledNotification } from '../../infrastructure/device/notifications/Notifications';
 import type { ServiceContext } from '../ServiceContext';
 import { loadReminderSettings } from './reminderSettings';

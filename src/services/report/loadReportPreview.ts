@@ -1,6 +1,6 @@
 import type { IsoMonth } from '../../domain/calendar/IsoMonth';
 import type { MonthlyReport } from '../../domain/report/MonthlyReport';
-import { LocalizedError } from '../LocalizedError';
+import { hasMessageKey } from '../LocalizedError';
 import type { ServiceContext } from '../ServiceContext';
 import { hasChangedSinceArchive } from '../archives/hasChangedSinceArchive';
 import { loadMonthlyReport } from './loadMonthlyReport';
@@ -22,10 +22,7 @@ export async function loadReportPreview(
       isOutdated: await hasChangedSinceArchive(context, month),
     };
   } catch (error) {
-    if (
-      error instanceof LocalizedError &&
-      error.messageKey === 'export.errors.unsupportedSnapshot'
-    ) {
+    if (hasMessageKey(error, 'export.errors.unsupportedSnapshot')) {
       return null;
     }
     throw error;

@@ -3,8 +3,9 @@ import { createTestContext } from '../../../test/support/createTestContext';
 import { createMonthArchiveFixture, createReceiptFixture } from '../../../test/support/fixtures';
 import { seedRecords } from '../../../test/support/seedRecords';
 import { archiveMonth } from '../archives/archiveMonth';
+import { deleteOrphanedFiles } from '../files/deleteOrphanedFiles';
 import { importReceipt } from '../receipts/importReceipt';
-import { createFileCleanup, deleteOrphanedFiles } from './createFileCleanup';
+import { createFileCleanup } from './createFileCleanup';
 
 function listFileNames({ adapters: { fileStorage } }, directory) {
   return fileStorage.listFileNames(fileStorage.getDocumentUri(directory));

@@ -1,30 +1,10 @@
-import { STORED_FILE_DIRECTORIES } from '../../domain/records/storedFilePaths';
-import { listReferencedPaths } from '../../infrastructure/database/repositories/fileRepository';
 import type { BackgroundTask } from '../BackgroundTask';
 import type { ServiceContext } from '../ServiceContext';
-import { EXPORTS_DIRECTORY } from '../export/createFileAtomically';
+import { EXPORTS_DIRECTORY } from '../files/createFileAtomically';
+import { deleteOrphanedFiles } from '../files/deleteOrphanedFiles';
 
 /** Listing ten years of receipts would delay the first screen. */
 const LAUNCH_DELAY_MS = 15_000;
-
-/** Deletes the files that no record uses, which an interrupted import, archive or restore leaves. */
-export function deleteOrphanedFiles({
-  database,
-  adapters: { fileStorage },
-}: ServiceContext): Promise<void> {
-  return database.storedFilesMutex.runExclusive(async () => {
-    // Files are listed before rows, because sync downloads a file only after storing its row.
-    const storedPaths: string[] = [];
-    for (const directory of STORED_FILE_DIRECTORIES) {
-      const fileNames = await fileStorage.listFileNames(fileStorage.getDocumentUri(directory));
-      fileNames.forEach((fileName) => storedPaths.push(`${directory}/${fileName}`));
-    }
-    const referencedPaths = new Set(await database.read(listReferencedPaths));
-    for (const path of storedPaths.filter((storedPath) => !referencedPaths.has(storedPath))) {
-      await fileStorage.deleteFile(fileStorage.getDocumentUri(path));
-    }
-  });
-}
 
 /** Removes the exports of earlier runs at launch, and orphaned files shortly afterwards. */
 export function createFileCleanup(context: ServiceContext): BackgroundTask {

@@ -7,11 +7,9 @@ import { buildRingSegments } from '../../domain/watch/buildRingSegments';
 import { capitalizeFirstLetter } from '../../i18n/capitalizeFirstLetter';
 import type { Localization } from '../../i18n/createLocalization';
 import { readDeviceSetting } from '../../infrastructure/database/deviceSettings';
+import { listArchivedMonths } from '../../infrastructure/database/repositories/archiveRepository';
 import { readCatalog } from '../../infrastructure/database/repositories/catalogRepository';
-import {
-  listArchivedMonths,
-  listDaysBetween,
-} from '../../infrastructure/database/repositories/monthRepository';
+import { listDaysBetween } from '../../infrastructure/database/repositories/monthRepository';
 import type { ServiceContext } from '../ServiceContext';
 import { loadLocalization } from '../preferences/preferences';
 import { buildWatchSections } from './buildWatchSections';

@@ -1,3 +1,4 @@
+import { applyTemplate } from '../../domain/day/applyTemplate';
 import type { WatchCommand } from '../../domain/watch/WatchCommand';
 import { parseWatchCommand } from '../../domain/watch/parseWatchCommand';
 import type { Transaction } from '../../infrastructure/database/Database';
@@ -6,9 +7,10 @@ import {
   updateDeviceSetting,
 } from '../../infrastructure/database/deviceSettings';
 import { findVersionedRecord } from '../../infrastructure/database/readRecords';
+import { readCatalog } from '../../infrastructure/database/repositories/catalogRepository';
 import { LocalizedError } from '../LocalizedError';
 import type { ServiceContext } from '../ServiceContext';
-import { applyTemplateToDays } from '../days/applyTemplateToDays';
+import { updateDays } from '../days/updateDays';
 import { WATCH_SETTING } from './watchSetting';
 
 interface ParsedMessage {
@@ -24,8 +26,11 @@ async function applyCommand(transaction: Transaction, command: WatchCommand): Pr
   if (storedDay && storedDay.updatedAt >= tapTime) {
     return;
   }
+  const catalog = await readCatalog(transaction);
   try {
-    await applyTemplateToDays({ ...transaction, writeTime: tapTime }, [date], template);
+    await updateDays({ ...transaction, writeTime: tapTime }, [date], (day) =>
+      applyTemplate(day, template, catalog),
+    );
   } catch (error) {
     // A LocalizedError is a refusal, such as an archived month, so the command is discarded.
     if (!(error instanceof LocalizedError)) {

@@ -9,6 +9,19 @@ import type { Session } from '../Database';
 import { findRecord } from '../readRecords';
 import { monthArchives } from '../schema';
 
+export const IS_CLOSED_ARCHIVE = and(
+  eq(monthArchives.state, 'archived'),
+  isNull(monthArchives.deletedAt),
+);
+
+export async function listArchivedMonths(session: Session): Promise<IsoMonth[]> {
+  const rows = await session.orm
+    .select({ month: monthArchives.month })
+    .from(monthArchives)
+    .where(IS_CLOSED_ARCHIVE);
+  return rows.map((row) => row.month);
+}
+
 /** Returns the archive of `month`, unless the month was never archived or has been reopened. */
 export async function findClosedArchive(
   session: Session,
@@ -20,12 +33,12 @@ export async function findClosedArchive(
 
 /** Returns the archived months of `year`, or of all years, newest first. It reads no snapshot. */
 export function listArchiveSummaries(session: Session, year?: number): Promise<ArchiveSummary[]> {
-  const { month, closedAt, currency, grandTotal, archivedAmount, state, deletedAt } = monthArchives;
+  const { month, closedAt, currency, grandTotal, archivedAmount } = monthArchives;
   const isInYear = year === undefined ? undefined : between(month, `${year}-01`, `${year}-12`);
   return session.orm
     .select({ month, closedAt, currency, grandTotal, archivedAmount })
     .from(monthArchives)
-    .where(and(isInYear, eq(state, 'archived'), isNull(deletedAt)))
+    .where(and(isInYear, IS_CLOSED_ARCHIVE))
     .orderBy(desc(month));
 }
 
@@ -35,7 +48,7 @@ export function listArchivedClaims(
   receiptIds: string[],
   excludedMonth: IsoMonth,
 ): Promise<ArchivedClaim[]> {
-  const { month, snapshotJson, state, deletedAt } = monthArchives;
+  const { month, snapshotJson } = monthArchives;
   const receiptId = sql<string>`json_extract(line.value, '$.id')`;
   return session.orm
     .select({ month, receiptId })
@@ -44,6 +57,6 @@ export function listArchivedClaims(
       sql`json_each(${snapshotJson}, '$.receipts') as line`,
       inArray(receiptId, receiptIds),
     )
-    .where(and(ne(month, excludedMonth), eq(state, 'archived'), isNull(deletedAt)))
+    .where(and(ne(month, excludedMonth), IS_CLOSED_ARCHIVE))
     .orderBy(month);
 }

@@ -1,6 +1,7 @@
-import { and, desc, eq, isNull } from 'drizzle-orm';
+import { desc, isNull } from 'drizzle-orm';
 import type { Session } from '../Database';
 import { monthArchives, receipts } from '../schema';
+import { IS_CLOSED_ARCHIVE } from './archiveRepository';
 
 /** Returns the relative path of every file that a receipt or an archive uses, newest receipts first. */
 export async function listReferencedPaths(session: Session): Promise<string[]> {
@@ -12,7 +13,7 @@ export async function listReferencedPaths(session: Session): Promise<string[]> {
   const archiveRows = await session.orm
     .select({ zipPath: monthArchives.zipPath, receiptPaths: monthArchives.receiptPaths })
     .from(monthArchives)
-    .where(and(eq(monthArchives.state, 'archived'), isNull(monthArchives.deletedAt)))
+    .where(IS_CLOSED_ARCHIVE)
     .orderBy(desc(monthArchives.month));
   const paths = [
     ...receiptRows.map((row) => row.imagePath),

@@ -6,7 +6,7 @@ import type { Receipt } from '../../../domain/receipt/Receipt';
 import { compareReceipts } from '../../../domain/receipt/compareReceipts';
 import type { Session } from '../Database';
 import { findRecord, listRecords } from '../readRecords';
-import { dayEntries, monthArchives, receipts } from '../schema';
+import { dayEntries, receipts } from '../schema';
 
 /** Returns the non-empty days from `firstDate` to `lastDate` inclusive, in date order. */
 export function listDaysBetween(
@@ -40,12 +40,4 @@ export async function findLastWorkingDay(
 export async function listMonthReceipts(session: Session, month: IsoMonth): Promise<Receipt[]> {
   const monthReceipts = await listRecords(session, 'receipt', { where: eq(receipts.month, month) });
   return monthReceipts.sort(compareReceipts);
-}
-
-export async function listArchivedMonths(session: Session): Promise<IsoMonth[]> {
-  const rows = await session.orm
-    .select({ month: monthArchives.month })
-    .from(monthArchives)
-    .where(and(eq(monthArchives.state, 'archived'), isNull(monthArchives.deletedAt)));
-  return rows.map((row) => row.month);
 }

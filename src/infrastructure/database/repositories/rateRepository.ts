@@ -2,10 +2,9 @@ import { and, eq, gt, gte, lt } from 'drizzle-orm';
 import type { IsoMonth } from '../../../domain/calendar/IsoMonth';
 import { FIRST_PERIOD_START_MONTH } from '../../../domain/rates/RatePeriod';
 import type { Session, Transaction } from '../Database';
-import { listRecords } from '../readRecords';
+import { countRecords, listRecords } from '../readRecords';
 import { dayEntries, ratePeriods, receipts } from '../schema';
 import { DEFAULT_RECORD_TIME } from '../writeRecords';
-import { countRecords } from './dataRepository';
 
 /** The `updatedAt` that sync gives a default rate period on which days or receipts depend. */
 export const USED_DEFAULT_PERIOD_TIME = DEFAULT_RECORD_TIME + 1;

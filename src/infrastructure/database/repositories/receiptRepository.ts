@@ -4,7 +4,7 @@ import type { Receipt } from '../../../domain/receipt/Receipt';
 import type { Session } from '../Database';
 import { listRecords } from '../readRecords';
 import { receipts } from '../schema';
-import { listArchivedMonths } from './monthRepository';
+import { listArchivedMonths } from './archiveRepository';
 
 export type PendingReceipt = Pick<Receipt, 'id' | 'imagePath'>;
 export type DuplicateCriteria = Pick<Receipt, 'id' | 'fileHash' | 'date' | 'invoiceAmount'>;

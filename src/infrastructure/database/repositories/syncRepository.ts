@@ -1,9 +1,9 @@
-import { and, count, eq, gt, inArray, isNotNull, ne, or, type SQL } from 'drizzle-orm';
+import { and, eq, inArray, isNotNull, ne, or, type SQL } from 'drizzle-orm';
 import isDeepEqual from 'fast-deep-equal';
 import type { RecordType } from '../../../domain/records/RecordType';
 import type { VersionedRecord } from '../../../domain/records/VersionedRecord';
 import type { Session, Transaction } from '../Database';
-import { listVersionedRecords } from '../readRecords';
+import { countRows, listVersionedRecords, readRecordsByKey } from '../readRecords';
 import { RECORD_TABLES, RECORD_TYPES } from '../recordTables';
 import { receipts, uploadedFiles } from '../schema';
 
@@ -19,11 +19,7 @@ function createPushableCondition(type: RecordType): SQL | undefined {
 export async function countPushableRecords(session: Session): Promise<number> {
   let recordCount = 0;
   for (const type of RECORD_TYPES) {
-    const [row] = await session.orm
-      .select({ rowCount: count() })
-      .from(RECORD_TABLES[type].table)
-      .where(createPushableCondition(type));
-    recordCount += row?.rowCount ?? 0;
+    recordCount += await countRows(session, type, createPushableCondition(type));
   }
   return recordCount;
 }
@@ -31,12 +27,9 @@ export async function countPushableRecords(session: Session): Promise<number> {
 export function listPushableRecords(
   session: Session,
   type: RecordType,
-  { afterKey, limit }: { afterKey: string | undefined; limit: number },
+  page: { afterKey: string | undefined; limit: number },
 ): Promise<VersionedRecord[]> {
-  const isAfterKey =
-    afterKey === undefined ? undefined : gt(RECORD_TABLES[type].keyColumn, afterKey);
-  const where = and(createPushableCondition(type), isAfterKey);
-  return listVersionedRecords(session, type, { where, limit });
+  return listVersionedRecords(session, type, { ...page, where: createPushableCondition(type) });
 }
 
 /** Clears `isDirty` on each row that equals its server version. Returns the versions that differ. */
@@ -49,10 +42,7 @@ export async function markUnchangedRecordsClean(
     const { table, keyColumn } = RECORD_TABLES[type];
     const records = serverRecords.filter((record) => record.type === type);
     const keys = records.map((record) => record.key);
-    const storedRecords = await listVersionedRecords(transaction, type, {
-      where: inArray(keyColumn, keys),
-    });
-    const storedRecordsByKey = new Map(storedRecords.map((record) => [record.key, record]));
+    const storedRecordsByKey = await readRecordsByKey(transaction, type, keys);
     const unchangedRecords = records.filter((record) =>
       isDeepEqual(record, storedRecordsByKey.get(record.key)),
     );

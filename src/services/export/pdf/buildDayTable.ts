@@ -1,6 +1,7 @@
 import { getDayOfMonth, getWeekday, isWeekend } from '../../../domain/calendar/IsoDate';
+import { getCategoryHours } from '../../../domain/day/editDay';
 import type { MonthlyReport, ReportDay } from '../../../domain/report/MonthlyReport';
-import { getCategoryHours, listDayHours } from '../../../domain/report/listDayHours';
+import { listDayHours } from '../../../domain/report/listDayHours';
 import type { Localization } from '../../../i18n/createLocalization';
 import type { Table, TableColumn, TableRow } from './Table';
 import { calculateFixedWidth } from './calculateColumnWidths';
@@ -90,7 +91,7 @@ function listCategoryColumns(
     minWidth: MIN_CATEGORY_COLUMN_WIDTH,
     kind: 'number',
     formatCell: (day) => {
-      const hours = getCategoryHours(day, category.categoryId);
+      const hours = getCategoryHours(day.hours, category.categoryId);
       return hours > 0 ? formatNumber(hours) : '';
     },
     total: formatNumber(category.hours),

@@ -7,7 +7,7 @@ import {
 } from '../../../infrastructure/database/repositories/syncRepository';
 import type { SyncConnection } from './openSyncConnection';
 
-/** Well below the server's limit, so that a part beats the timeout on a slow connection. */
+/** Well below the server's limit, so that a slow connection sends a part within the timeout. */
 const PART_BYTE_COUNT = 2 * 1024 * 1024;
 
 // The first plaintext byte of a part, which makes a truncated file detectable.

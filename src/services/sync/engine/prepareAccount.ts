@@ -35,7 +35,7 @@ async function createAccount(connection: SyncConnection): Promise<string> {
   return (await connection.client.pushRecords(records)).accountId;
 }
 
-/** Creates the account if the server lacks it, and starts from scratch if it is another one. */
+/** Creates the account if the server lacks it, and resets the sync state if `accountId` changed. */
 export async function prepareAccount(connection: SyncConnection): Promise<void> {
   const { client, database } = connection;
   await database.write(promoteUsedDefaultPeriod);

@@ -4,7 +4,7 @@ import {
   type EncryptedRecord,
 } from '../../../api/syncProtocol';
 import type { VersionedRecord } from '../../../domain/records/VersionedRecord';
-import { listRecordPaths } from '../../../domain/sync/listRecordPaths';
+import { listRecordPaths } from '../../../domain/records/listRecordPaths';
 import { RECORD_TYPES } from '../../../infrastructure/database/recordTables';
 import {
   countPushableRecords,

@@ -6,7 +6,7 @@ import {
 } from '../../../domain/records/VersionedRecord';
 import { SyncError } from '../../../domain/sync/SyncError';
 import { deriveOpaqueId } from '../../../domain/sync/syncKeys';
-import { isValidRecord } from './isValidRecord';
+import { isValidRecord } from '../../../infrastructure/database/isValidRecord';
 import type { SyncConnection } from './openSyncConnection';
 
 interface RecordPayload extends Omit<VersionedRecord, 'updatedAt'> {

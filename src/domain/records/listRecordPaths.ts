@@ -1,6 +1,6 @@
 import type { MonthArchive } from '../archive/MonthArchive';
 import type { Receipt } from '../receipt/Receipt';
-import type { VersionedRecord } from '../records/VersionedRecord';
+import type { VersionedRecord } from './VersionedRecord';
 
 /** Returns every file path that a record names, even when the record is deleted. */
 export function listRecordPaths({ type, data }: VersionedRecord): string[] {

@@ -1,5 +1,5 @@
 import type { DeviceAdapters } from '../../infrastructure/device/DeviceAdapters';
-import { discardFile } from './discardFile';
+import { discardFile } from '../export/discardFile';
 
 /** The subdirectory of the cache that holds exported ZIPs and files being written. */
 export const EXPORTS_DIRECTORY = 'exports';

@@ -1,5 +1,5 @@
 import type { FileStorage } from '../../infrastructure/device/fileStorage/FileStorage';
-import { yieldToEventLoop } from '../export/yieldToEventLoop';
+import { yieldToEventLoop } from '../yieldToEventLoop';
 
 /** `getFileSize` blocks the JavaScript thread on a phone. */
 const FILES_PER_YIELD = 100;

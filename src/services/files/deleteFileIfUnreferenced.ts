@@ -1,20 +1,10 @@
 import { listReferencedPaths } from '../../infrastructure/database/repositories/fileRepository';
 import type { ServiceContext } from '../ServiceContext';
 
-// Neither function rejects: the next launch removes a file that could not be deleted.
-
-export async function deleteTemporaryFile(
-  { adapters }: ServiceContext,
-  uri: string,
-): Promise<void> {
-  try {
-    await adapters.fileStorage.deleteFile(uri);
-  } catch (error) {
-    adapters.crashReporter.captureError(error);
-  }
-}
-
-/** Deletes the file at `imagePath` unless a receipt or the snapshot of an archive uses it. */
+/**
+ * Deletes the file at `imagePath` unless a receipt or the snapshot of an archive uses it. It never
+ * rejects: the next launch removes a file that could not be deleted.
+ */
 export async function deleteFileIfUnreferenced(
   { adapters, database }: ServiceContext,
   imagePath: string,

@@ -1,8 +1,8 @@
 import { getTableColumns } from 'drizzle-orm';
-import type { VersionedRecord } from '../../../domain/records/VersionedRecord';
-import { STORED_FILE_PATH } from '../../../domain/records/storedFilePaths';
-import { listRecordPaths } from '../../../domain/sync/listRecordPaths';
-import { getRecordKey, RECORD_TABLES } from '../../../infrastructure/database/recordTables';
+import type { VersionedRecord } from '../../domain/records/VersionedRecord';
+import { listRecordPaths } from '../../domain/records/listRecordPaths';
+import { STORED_FILE_PATH } from '../../domain/records/storedFilePaths';
+import { getRecordKey, RECORD_TABLES } from './recordTables';
 
 function matchesTableColumns({ type, data, updatedAt, deletedAt }: VersionedRecord): boolean {
   const row: Record<string, unknown> = { ...data, updatedAt, deletedAt, isDirty: false };
@@ -12,7 +12,7 @@ function matchesTableColumns({ type, data, updatedAt, deletedAt }: VersionedReco
   });
 }
 
-/** Checks that a pulled record can be stored, and names no file outside the app's directories. */
+/** Checks that a record from sync or a backup fits its table and has only valid file paths. */
 export function isValidRecord(record: VersionedRecord): boolean {
   return (
     record.type in RECORD_TABLES &&
