@@ -7,8 +7,8 @@ import {
   exportAndUnzip,
   REPORT_MONTH,
   saveReceiptsWithFiles,
-  saveRecords,
 } from '../support/reportContext';
+import { seedRecords } from '../support/seedRecords';
 import { expect, test } from './support/test';
 
 const CATEGORY_IDS = [...'ABCDEFGHIJKLMN'];
@@ -37,11 +37,11 @@ async function buildLongReportHtml(language) {
     claimedAmount: 999_999_999,
   }));
   await updatePreferences(context, { language });
-  await saveRecords(context, 'reportDetails', [
-    { id: 'default', name, organisation: name, vehicle: name },
-  ]);
-  await saveRecords(context, 'category', categories);
-  await saveRecords(context, 'dayEntry', days);
+  await seedRecords(context, {
+    reportDetails: [{ id: 'default', name, organisation: name, vehicle: name }],
+    category: categories,
+    dayEntry: days,
+  });
   await saveReceiptsWithFiles(context, receipts);
   return (await exportAndUnzip(context)).html;
 }

@@ -1,28 +1,29 @@
 import fs from 'node:fs';
 import path from 'node:path';
 import { RECORD_TYPES } from '../../src/infrastructure/database/recordTables';
-import { deleteRecord } from '../../src/infrastructure/database/writeRecords';
 import { archiveMonth } from '../../src/services/archives/archiveMonth';
 import { createBackup } from '../../src/services/backup/createBackup';
 import { updatePreferences } from '../../src/services/preferences/preferences';
 import { createFakeAdapters } from '../support/adapters/createFakeAdapters';
 import { createTestContext, type TestContext } from '../support/createTestContext';
-import { createDayEntryFixture, RECORD_FIXTURES } from '../support/fixtures';
-import { saveReceiptsWithFiles, saveRecords } from '../support/reportContext';
+import { createDayEntryFixture } from '../support/fixtures';
+import { saveReceiptsWithFiles } from '../support/reportContext';
+import { deleteStoredRecord, seedRecordFixtures, seedRecords } from '../support/seedRecords';
 
 const DATABASE_URI = 'file:///documents/SQLite/mensio.db';
 
 async function saveFixtureData(context: TestContext) {
-  for (const type of RECORD_TYPES.filter((recordType) => recordType !== 'monthArchive')) {
-    await saveRecords(context, type, [RECORD_FIXTURES[type]]);
-  }
-  await saveRecords(context, 'dayEntry', [
-    createDayEntryFixture({ km: 100, note: 'Visite à Lyon' }),
-    createDayEntryFixture({ date: '2027-03-19' }),
-  ]);
-  await context.database.write((transaction) =>
-    deleteRecord(transaction, 'dayEntry', '2027-03-19'),
+  await seedRecordFixtures(
+    context,
+    RECORD_TYPES.filter((type) => type !== 'monthArchive'),
   );
+  await seedRecords(context, {
+    dayEntry: [
+      createDayEntryFixture({ km: 100, note: 'Visite à Lyon' }),
+      createDayEntryFixture({ date: '2027-03-19' }),
+    ],
+  });
+  await deleteStoredRecord(context, 'dayEntry', '2027-03-19');
   await saveReceiptsWithFiles(context, [{}]);
   await archiveMonth(context, '2027-03');
   await updatePreferences(context, { isOnboarded: true });

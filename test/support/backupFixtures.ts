@@ -2,17 +2,14 @@ import { RECORD_TYPES } from '../../src/infrastructure/database/recordTables';
 import type { DeviceAdapters } from '../../src/infrastructure/device/DeviceAdapters';
 import { createBackup } from '../../src/services/backup/createBackup';
 import type { TestContext } from './createTestContext';
-import { RECORD_FIXTURES } from './fixtures';
+import { RECEIPT_PATH } from './fixtures';
+import { seedRecordFixtures } from './seedRecords';
 import { createSyncDevice } from './sync/createSyncDevice';
-
-export const RECEIPT_PATH = 'receipts/receipt-1.jpg';
 
 /** A simulated phone with one record of each type, and the text "photo" at `RECEIPT_PATH`. */
 export async function createFilledDevice(overrides: Partial<DeviceAdapters> = {}) {
   const device = await createSyncDevice(overrides);
-  for (const type of RECORD_TYPES) {
-    await device.saveRecord(type, RECORD_FIXTURES[type]);
-  }
+  await seedRecordFixtures(device, RECORD_TYPES);
   await device.writeFile(RECEIPT_PATH, 'photo');
   return device;
 }

@@ -9,6 +9,9 @@ import type { Receipt } from '../../src/domain/receipt/Receipt';
 import type { RecordsByType } from '../../src/domain/records/RecordType';
 import { createDefaultRatePeriod } from '../../src/domain/records/defaultRecords';
 
+/** The `imagePath` of the default receipt fixture. */
+export const RECEIPT_PATH = 'receipts/receipt-1.jpg';
+
 export function createCategoryFixture(overrides: Partial<NamedCategory> = {}): NamedCategory {
   return {
     id: 'teaching',

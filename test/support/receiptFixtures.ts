@@ -1,4 +1,3 @@
-import { Buffer } from 'node:buffer';
 import type { ConfirmedFields } from '../../src/domain/receipt/ConfirmedFields';
 import type { ReceiptSuggestion } from '../../src/domain/receipt/Receipt';
 import type { ClaimRules } from '../../src/domain/receipt/claimedAmount';
@@ -50,8 +49,7 @@ export function createPhotoFile(lines = BOOKSHOP_LINES, name = 'receipt.jpg'): S
 }
 
 export function createPdfFile(lines = BOOKSHOP_LINES, name = 'invoice.pdf'): SelectedFile {
-  const buffer = Buffer.concat([createPdfBytes({ lines }), Buffer.from('%%EOF\n')]);
-  return { name, bytes: new Uint8Array(buffer) };
+  return { name, bytes: createPdfBytes({ lines }) };
 }
 
 /** Imports `selectedFiles` into March 2027. */
@@ -62,11 +60,6 @@ export function importFiles(
 ) {
   const files = selectedFiles.map(context.adapters.filePicker.createPickedFile);
   return importReceipts(context, { month: '2027-03', files }, options);
-}
-
-/** Returns the URI of every stored and temporary file. */
-export function listFileUris({ adapters }: TestContext) {
-  return [...adapters.fileStorage.files.keys()];
 }
 
 /** Makes the next text recognition wait until the test calls `finishRecognition`. */

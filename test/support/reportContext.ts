@@ -1,8 +1,6 @@
 import JSZip from 'jszip';
 import Papa from 'papaparse';
 import type { Receipt } from '../../src/domain/receipt/Receipt';
-import type { RecordsByType, RecordType } from '../../src/domain/records/RecordType';
-import { saveRecord } from '../../src/infrastructure/database/writeRecords';
 import { exportMonth } from '../../src/services/export/exportMonth';
 import { createImageBytes } from './adapters/fakeDocuments';
 import { createTestContext, type TestContext } from './createTestContext';
@@ -14,6 +12,7 @@ import {
   createRatePeriodFixture,
   createReceiptFixture,
 } from './fixtures';
+import { seedRecords } from './seedRecords';
 
 export const REPORT_MONTH = '2027-03';
 
@@ -25,18 +24,6 @@ export const REPORT_RATES = createRatePeriodFixture({
   ],
 });
 
-export async function saveRecords<Type extends RecordType>(
-  { database }: TestContext,
-  type: Type,
-  records: RecordsByType[Type][],
-) {
-  await database.write(async (transaction) => {
-    for (const record of records) {
-      await saveRecord(transaction, type, record);
-    }
-  });
-}
-
 /** Saves each receipt with a file whose text is the receipt's id. */
 export async function saveReceiptsWithFiles(context: TestContext, overrides: Partial<Receipt>[]) {
   const { fileStorage } = context.adapters;
@@ -44,43 +31,48 @@ export async function saveReceiptsWithFiles(context: TestContext, overrides: Par
   for (const { id, imagePath } of receipts.filter((receipt) => receipt.imagePath)) {
     fileStorage.files.set(fileStorage.getDocumentUri(imagePath), createImageBytes({ lines: [id] }));
   }
-  await saveRecords(context, 'receipt', receipts);
+  await seedRecords(context, { receipt: receipts });
 }
 
 /** `REPORT_MONTH` claims 247.00: 37.00 of allowance, 190.00 of mileage and a receipt of 20.00. */
 export async function createReportContext() {
   const context = await createTestContext();
-  await saveRecords(context, 'category', [
-    createCategoryFixture(),
-    createCategoryFixture({ id: 'admin', name: 'Admin', color: '#1F9AA5', order: 1 }),
-  ]);
-  await saveRecords(context, 'place', [createPlaceFixture()]);
-  await saveRecords(context, 'dayType', [createDayTypeFixture()]);
-  await saveRecords(context, 'ratePeriod', [REPORT_RATES]);
-  await saveRecords(context, 'mileageYear', [
-    { year: 2027, startMonth: '2027-01', startingKm: 4800, startingReimbursed: 0 },
-  ]);
-  await saveRecords(context, 'reportDetails', [
-    { id: 'default', name: 'Zoé Martin', organisation: 'Lire Ensemble', vehicle: '' },
-  ]);
-  await saveRecords(context, 'dayEntry', [
-    createDayEntryFixture({
-      date: '2027-03-01',
-      hours: [
-        { categoryId: 'admin', hours: 0.5 },
-        { categoryId: 'teaching', hours: 7.5 },
-      ],
-      dayTypeId: 'course-day',
-      placeId: 'campus',
-      km: 275.5,
-      allowance: true,
-      status: 'checked',
-      note: 'School visit',
-    }),
-    createDayEntryFixture({ date: '2027-03-02', km: 124.5, allowance: true }),
-    createDayEntryFixture({ date: '2027-03-03', hours: [], leaveKind: 'leave', status: 'checked' }),
-    createDayEntryFixture({ date: '2027-03-31', hours: [], leaveKind: 'recovery' }),
-  ]);
+  await seedRecords(context, {
+    category: [
+      createCategoryFixture(),
+      createCategoryFixture({ id: 'admin', name: 'Admin', color: '#1F9AA5', order: 1 }),
+    ],
+    place: [createPlaceFixture()],
+    dayType: [createDayTypeFixture()],
+    ratePeriod: [REPORT_RATES],
+    mileageYear: [{ year: 2027, startMonth: '2027-01', startingKm: 4800, startingReimbursed: 0 }],
+    reportDetails: [
+      { id: 'default', name: 'Zoé Martin', organisation: 'Lire Ensemble', vehicle: '' },
+    ],
+    dayEntry: [
+      createDayEntryFixture({
+        date: '2027-03-01',
+        hours: [
+          { categoryId: 'admin', hours: 0.5 },
+          { categoryId: 'teaching', hours: 7.5 },
+        ],
+        dayTypeId: 'course-day',
+        placeId: 'campus',
+        km: 275.5,
+        allowance: true,
+        status: 'checked',
+        note: 'School visit',
+      }),
+      createDayEntryFixture({ date: '2027-03-02', km: 124.5, allowance: true }),
+      createDayEntryFixture({
+        date: '2027-03-03',
+        hours: [],
+        leaveKind: 'leave',
+        status: 'checked',
+      }),
+      createDayEntryFixture({ date: '2027-03-31', hours: [], leaveKind: 'recovery' }),
+    ],
+  });
   await saveReceiptsWithFiles(context, [{}]);
   return context;
 }
@@ -94,33 +86,3 @@ export async function exportAndUnzip(context: TestContext) {
   const csvRows = Papa.parse(csv, { header: true, skipEmptyLines: true }).data;
   return { uri, zip, csv, csvRows, html: pdfRenderer.documents.at(-1).html };
 }
-
-/** Each function makes one storage step of writing a report's ZIP fail with `error`. */
-export const ZIP_FAULTS: [string, (context: TestContext, error: Error) => void][] = [
-  ...['getFileSize', 'getFreeByteCount', 'readBytes', 'openWriter', 'moveFile'].map((method) => [
-    method,
-    ({ adapters }, error) => jest.spyOn(adapters.fileStorage, method).mockRejectedValue(error),
-  ]),
-  ...['writeChunk', 'close'].map((method) => [
-    method,
-    ({ adapters: { fileStorage } }, error) => {
-      const { openWriter } = fileStorage;
-      fileStorage.openWriter = async (uri) => ({
-        ...(await openWriter(uri)),
-        [method]: () => Promise.reject(error),
-      });
-    },
-  ]),
-  [
-    'renderPdf',
-    ({ adapters }, error) => jest.spyOn(adapters.pdfRenderer, 'renderPdf').mockRejectedValue(error),
-  ],
-  [
-    'readBytes of a receipt',
-    ({ adapters: { fileStorage } }, error) => {
-      const { readBytes } = fileStorage;
-      fileStorage.readBytes = (uri) =>
-        uri.endsWith('.jpg') ? Promise.reject(error) : readBytes(uri);
-    },
-  ],
-];

@@ -1,5 +1,6 @@
 import type { SqliteConnection } from '../../src/infrastructure/device/sqlite/Sqlite';
 import type { FakeAdapters } from './adapters/createFakeAdapters';
+import type { TestContext } from './createTestContext';
 
 /** Returns the rows of every table that SQLite lists, by table name. */
 export async function readTables({ sqlite }: FakeAdapters) {
@@ -21,4 +22,9 @@ export async function readStorageState(adapters: FakeAdapters) {
     tables: await readTables(adapters),
     fileUris: [...adapters.fileStorage.files.keys()].sort(),
   };
+}
+
+/** Returns the URI of every stored and temporary file. */
+export function listFileUris({ adapters }: TestContext) {
+  return [...adapters.fileStorage.files.keys()];
 }

@@ -1,9 +1,14 @@
 import { createTestContext } from '../../../test/support/createTestContext';
 import { createPlaceFixture, RECORD_FIXTURES } from '../../../test/support/fixtures';
-import { listStoredRecords, seedRecords } from '../../../test/support/seedRecords';
-import { findRecord, findVersionedRecord } from './readRecords';
+import {
+  deleteStoredRecord,
+  findStoredRecord,
+  listStoredRecords,
+  seedRecords,
+} from '../../../test/support/seedRecords';
+import { findVersionedRecord } from './readRecords';
 import { getRecordKey, RECORD_TYPES } from './recordTables';
-import { deleteRecord, mergeRecord, saveDefaultRecord } from './writeRecords';
+import { mergeRecord, saveDefaultRecord } from './writeRecords';
 
 const WRITE_TIME = 5_000;
 
@@ -23,9 +28,7 @@ it.each(RECORD_TYPES)('reads back a %s record unchanged', async (type) => {
   const expected = RECORD_FIXTURES[type];
   await seedRecords(context, { [type]: [expected] });
 
-  const actual = await context.database.read((session) =>
-    findRecord(session, type, getRecordKey(type, expected)),
-  );
+  const actual = await findStoredRecord(context, type, getRecordKey(type, expected));
 
   expect(actual).toEqual(expected);
 });
@@ -51,7 +54,7 @@ it('keeps updatedAt when the saved data is unchanged', async () => {
 it('omits a deleted record from lists', async () => {
   const context = await createContextWithPlace();
 
-  await context.database.write((transaction) => deleteRecord(transaction, 'place', 'campus'));
+  await deleteStoredRecord(context, 'place', 'campus');
 
   expect(await listStoredRecords(context, 'place')).toEqual([]);
 });

@@ -5,11 +5,8 @@ import {
   createRatePeriodFixture,
   createReceiptFixture,
 } from '../../../test/support/fixtures';
-import {
-  createReportContext,
-  REPORT_MONTH,
-  saveRecords,
-} from '../../../test/support/reportContext';
+import { createReportContext, REPORT_MONTH } from '../../../test/support/reportContext';
+import { seedRecords } from '../../../test/support/seedRecords';
 import { archiveMonth } from './archiveMonth';
 import { hasChangedSinceArchive } from './hasChangedSinceArchive';
 
@@ -26,7 +23,7 @@ it.each([
   const context = await createReportContext();
   await archiveMonth(context, REPORT_MONTH);
 
-  await saveRecords(context, type, [record]);
+  await seedRecords(context, { [type]: [record] });
 
   expect(await hasChangedSinceArchive(context, REPORT_MONTH)).toBe(expected);
 });

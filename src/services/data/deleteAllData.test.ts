@@ -1,5 +1,6 @@
-import { createFilledDevice, RECEIPT_PATH } from '../../../test/support/backupFixtures';
+import { createFilledDevice } from '../../../test/support/backupFixtures';
 import { createTestContext } from '../../../test/support/createTestContext';
+import { RECEIPT_PATH } from '../../../test/support/fixtures';
 import { readStorageState } from '../../../test/support/storageState';
 import { createSyncDevice } from '../../../test/support/sync/createSyncDevice';
 import { pairDevices, syncInOrder } from '../../../test/support/sync/pairDevices';

@@ -2,8 +2,8 @@ import {
   createReportContext,
   exportAndUnzip,
   saveReceiptsWithFiles,
-  saveRecords,
 } from '../../../test/support/reportContext';
+import { seedRecords } from '../../../test/support/seedRecords';
 import { updatePreferences } from '../preferences/preferences';
 
 let context;
@@ -40,9 +40,11 @@ it('uses semicolons and decimal commas without grouping in German', async () => 
 });
 
 it('writes a negative adjustment as a number', async () => {
-  await saveRecords(context, 'mileageYear', [
-    { year: 2027, startMonth: '2027-03', startingKm: 4800, startingReimbursed: 290_790 },
-  ]);
+  await seedRecords(context, {
+    mileageYear: [
+      { year: 2027, startMonth: '2027-03', startingKm: 4800, startingReimbursed: 290_790 },
+    ],
+  });
 
   const { csvRows } = await exportAndUnzip(context);
 

@@ -1,9 +1,12 @@
 import { createTestContext } from '../../../test/support/createTestContext';
 import { createRatePeriodFixture, createReceiptFixture } from '../../../test/support/fixtures';
 import { CONFIRMED_FIELDS, createSuggestionFixture } from '../../../test/support/receiptFixtures';
-import { listStoredRecords, seedRecords } from '../../../test/support/seedRecords';
+import {
+  deleteStoredRecord,
+  listStoredRecords,
+  seedRecords,
+} from '../../../test/support/seedRecords';
 import { createEmptyReceipt } from '../../domain/receipt/createEmptyReceipt';
-import { deleteRecord } from '../../infrastructure/database/writeRecords';
 import { confirmExpense, confirmReceipt } from './confirmReceipt';
 import { loadReceipt } from './loadReceipts';
 
@@ -16,7 +19,7 @@ beforeEach(async () => {
 });
 
 function deleteCategory(id) {
-  return context.database.write((transaction) => deleteRecord(transaction, 'category', id));
+  return deleteStoredRecord(context, 'category', id);
 }
 
 describe('confirmReceipt', () => {

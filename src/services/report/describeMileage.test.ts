@@ -2,8 +2,8 @@ import {
   createReportContext,
   REPORT_MONTH,
   REPORT_RATES,
-  saveRecords,
 } from '../../../test/support/reportContext';
+import { seedRecords } from '../../../test/support/seedRecords';
 import { createDefaultMileageYear } from '../../domain/mileage/MileageYear';
 import { loadLocalization } from '../preferences/preferences';
 import { describeMileage } from './describeMileage';
@@ -11,10 +11,10 @@ import { loadMonthlyReport } from './loadMonthlyReport';
 
 async function listLines({ month = REPORT_MONTH, rates = REPORT_RATES, ...startingValues }) {
   const context = await createReportContext();
-  await saveRecords(context, 'ratePeriod', [rates]);
-  await saveRecords(context, 'mileageYear', [
-    { ...createDefaultMileageYear(2027), ...startingValues },
-  ]);
+  await seedRecords(context, {
+    ratePeriod: [rates],
+    mileageYear: [{ ...createDefaultMileageYear(2027), ...startingValues }],
+  });
   const report = await loadMonthlyReport(context, month);
   const lines = describeMileage(report, await loadLocalization(context));
   return lines.map(({ label, detail, value }) =>

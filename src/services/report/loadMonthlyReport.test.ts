@@ -4,9 +4,8 @@ import {
   createReportContext,
   REPORT_MONTH,
   saveReceiptsWithFiles,
-  saveRecords,
 } from '../../../test/support/reportContext';
-import { deleteRecord } from '../../infrastructure/database/writeRecords';
+import { deleteStoredRecord, seedRecords } from '../../../test/support/seedRecords';
 import { updatePreferences } from '../preferences/preferences';
 import { loadMonthlyReport } from './loadMonthlyReport';
 
@@ -43,7 +42,7 @@ it('survives a JSON round trip unchanged', async () => {
 
 it('refuses a snapshot of another schema version', async () => {
   const archive = createMonthArchiveFixture({ snapshotJson: '{"schemaVersion":2}' });
-  await saveRecords(context, 'monthArchive', [archive]);
+  await seedRecords(context, { monthArchive: [archive] });
 
   await expect(loadReport()).rejects.toThrow('export.errors.unsupportedSnapshot');
 });
@@ -67,14 +66,14 @@ describe('days', () => {
   });
 
   it('keeps the name of a deleted place', async () => {
-    await context.database.write((transaction) => deleteRecord(transaction, 'place', 'campus'));
+    await deleteStoredRecord(context, 'place', 'campus');
 
     expect((await loadReport()).days[0].placeName).toBe('Campus');
   });
 
   it('counts the hours of a category that is not stored', async () => {
     const day = createDayEntryFixture({ hours: [{ categoryId: 'absent', hours: 2 }] });
-    await saveRecords(context, 'dayEntry', [day]);
+    await seedRecords(context, { dayEntry: [day] });
 
     const { hoursByCategory } = await loadReport();
 
@@ -82,20 +81,20 @@ describe('days', () => {
   });
 
   it('starts the counter from the exact distance of earlier months of the same year', async () => {
-    await saveRecords(context, 'dayEntry', [
-      createDayEntryFixture({ date: '2026-12-31', km: 500 }),
-      createDayEntryFixture({ date: '2027-01-01', km: 0.07 }),
-      createDayEntryFixture({ date: '2027-01-02', km: 0.14 }),
-      createDayEntryFixture({ date: '2027-04-01', km: 500 }),
-    ]);
+    await seedRecords(context, {
+      dayEntry: [
+        createDayEntryFixture({ date: '2026-12-31', km: 500 }),
+        createDayEntryFixture({ date: '2027-01-01', km: 0.07 }),
+        createDayEntryFixture({ date: '2027-01-02', km: 0.14 }),
+        createDayEntryFixture({ date: '2027-04-01', km: 500 }),
+      ],
+    });
 
     expect((await loadReport()).mileage.from.counterKm).toBe(4800.21);
   });
 
   it('leaves a cleared day out of the counter', async () => {
-    await context.database.write((transaction) =>
-      deleteRecord(transaction, 'dayEntry', '2027-03-02'),
-    );
+    await deleteStoredRecord(context, 'dayEntry', '2027-03-02');
 
     expect((await loadMonthlyReport(context, '2027-04')).mileage.from.counterKm).toBe(5075.5);
   });

@@ -4,8 +4,8 @@ import {
   REPORT_MONTH,
   REPORT_RATES,
   saveReceiptsWithFiles,
-  saveRecords,
 } from '../../../test/support/reportContext';
+import { seedRecords } from '../../../test/support/seedRecords';
 import { archiveMonth } from '../archives/archiveMonth';
 import { loadMonthlyReport } from './loadMonthlyReport';
 import { loadYearSummary } from './loadYearSummary';
@@ -14,10 +14,12 @@ let context;
 
 beforeEach(async () => {
   context = await createReportContext();
-  await saveRecords(context, 'dayEntry', [
-    createDayEntryFixture({ date: '2027-12-31', km: 100, allowance: true }),
-    createDayEntryFixture({ date: '2028-01-01', km: 900, allowance: true }),
-  ]);
+  await seedRecords(context, {
+    dayEntry: [
+      createDayEntryFixture({ date: '2027-12-31', km: 100, allowance: true }),
+      createDayEntryFixture({ date: '2028-01-01', km: 900, allowance: true }),
+    ],
+  });
   await saveReceiptsWithFiles(
     context,
     [
@@ -58,9 +60,9 @@ it('gives each month the grand total of its report', async () => {
 });
 
 it('does not add amounts in different currencies', async () => {
-  await saveRecords(context, 'ratePeriod', [
-    { ...REPORT_RATES, startMonth: '2027-07', currency: 'CHF' },
-  ]);
+  await seedRecords(context, {
+    ratePeriod: [{ ...REPORT_RATES, startMonth: '2027-07', currency: 'CHF' }],
+  });
 
   expect((await loadYearSummary(context, 2027)).grandTotals).toEqual([
     { currency: 'EUR', amount: 24_700 },
@@ -70,7 +72,7 @@ it('does not add amounts in different currencies', async () => {
 
 it('keeps the total of an archived month after a rate change', async () => {
   await archiveMonth(context, REPORT_MONTH);
-  await saveRecords(context, 'ratePeriod', [{ ...REPORT_RATES, dailyAllowance: 9900 }]);
+  await seedRecords(context, { ratePeriod: [{ ...REPORT_RATES, dailyAllowance: 9900 }] });
 
   const { months } = await loadYearSummary(context, 2027);
 

@@ -1,10 +1,9 @@
+import { RECEIPT_PATH } from '../../../test/support/fixtures';
 import { startPairedDevices } from '../../../test/support/sync/pairDevices';
 import { dropConnection } from '../../../test/support/sync/startTestSyncServer';
 import { CancellationError } from '../Progress';
 import { downloadMissingFiles } from './downloadMissingFiles';
 import { disableSync } from './syncSettings';
-
-const RECEIPT_PATH = 'receipts/receipt-1.jpg';
 
 let server, phone, tablet;
 

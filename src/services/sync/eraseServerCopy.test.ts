@@ -1,10 +1,9 @@
+import { RECEIPT_PATH } from '../../../test/support/fixtures';
 import { pairDevices, startPairedDevices } from '../../../test/support/sync/pairDevices';
 import { dropConnection } from '../../../test/support/sync/startTestSyncServer';
 import { CancellationError } from '../Progress';
 import { eraseServerAccount, eraseServerCopy } from './eraseServerCopy';
 import { loadSyncSettings, restartSyncWithNewKey } from './syncSettings';
-
-const RECEIPT_PATH = 'receipts/receipt-1.jpg';
 
 let server, phone, tablet;
 
@@ -41,10 +40,16 @@ describe('eraseServerCopy', () => {
     expect((await tablet.syncOnce()).state).toBe('upToDate');
   });
 
-  it('pauses another device, which keeps its data', async () => {
+  it('pauses another device', async () => {
     await eraseServerCopy(phone);
 
     expect(await tablet.syncOnce()).toEqual({ state: 'paused', reason: 'erased' });
+  });
+
+  it('deletes nothing on another device', async () => {
+    await eraseServerCopy(phone);
+    await tablet.syncOnce();
+
     expect(tablet.readFile(RECEIPT_PATH)).toBe('photo');
   });
 

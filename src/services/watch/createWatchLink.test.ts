@@ -3,11 +3,8 @@ import {
   createReceiptFixture,
   RECORD_FIXTURES,
 } from '../../../test/support/fixtures';
-import {
-  createWatchTestContext,
-  queueWatchCommand,
-  storeRecord,
-} from '../../../test/support/watchFixtures';
+import { seedRecords } from '../../../test/support/seedRecords';
+import { createWatchTestContext, queueWatchCommand } from '../../../test/support/watchFixtures';
 import { updatePreferences } from '../preferences/preferences';
 import { createWatchLink } from './createWatchLink';
 
@@ -75,7 +72,7 @@ it('reports the id of a discarded command', async () => {
 it('sends the state after a day is saved', async () => {
   await startWatchLink();
 
-  await storeRecord(context, 'dayEntry', createDayEntryFixture({ status: 'checked' }));
+  await seedRecords(context, { dayEntry: [createDayEntryFixture({ status: 'checked' })] });
 
   expect((await readSentState()).days[0].status).toBe('checked');
 });
@@ -87,7 +84,7 @@ it.each([
 ])('sends the state after a %s is renamed', async (type, changes) => {
   await startWatchLink();
 
-  await storeRecord(context, type, { ...RECORD_FIXTURES[type], ...changes });
+  await seedRecords(context, { [type]: [{ ...RECORD_FIXTURES[type], ...changes }] });
 
   expect(JSON.stringify(await readSentState())).toContain('Renamed');
 });
@@ -122,7 +119,7 @@ it('sends nothing after a receipt is saved', async () => {
   await startWatchLink();
   await watchBridge.clearData();
 
-  await storeRecord(context, 'receipt', createReceiptFixture());
+  await seedRecords(context, { receipt: [createReceiptFixture()] });
 
   expect(await readSentState()).toBeNull();
 });
@@ -133,7 +130,9 @@ it('completes a write while the state is still being sent', async () => {
   const sending = new Promise((resolve) => (finishSending = resolve));
   jest.spyOn(watchBridge, 'sendState').mockReturnValue(sending);
 
-  await expect(storeRecord(context, 'dayEntry', createDayEntryFixture())).resolves.toBeUndefined();
+  await expect(
+    seedRecords(context, { dayEntry: [createDayEntryFixture()] }),
+  ).resolves.toBeUndefined();
 
   finishSending();
 });

@@ -4,7 +4,8 @@ import {
   createDayTypeFixture,
   createMonthArchiveFixture,
 } from '../../../test/support/fixtures';
-import { createWatchTestContext, storeRecord } from '../../../test/support/watchFixtures';
+import { seedRecords } from '../../../test/support/seedRecords';
+import { createWatchTestContext } from '../../../test/support/watchFixtures';
 import { updatePreferences } from '../preferences/preferences';
 import { loadWatchState } from './loadWatchState';
 
@@ -16,11 +17,9 @@ beforeEach(async () => {
 
 it('describes today in the language of the app', async () => {
   await updatePreferences(context, { language: 'de' });
-  await storeRecord(
-    context,
-    'dayEntry',
-    createDayEntryFixture({ dayTypeId: 'course-day', placeId: 'campus' }),
-  );
+  await seedRecords(context, {
+    dayEntry: [createDayEntryFixture({ dayTypeId: 'course-day', placeId: 'campus' })],
+  });
 
   const { days } = await loadWatchState(context);
 
@@ -37,7 +36,9 @@ it('describes today in the language of the app', async () => {
 });
 
 it('names a leave day in the summary', async () => {
-  await storeRecord(context, 'dayEntry', createDayEntryFixture({ hours: [], leaveKind: 'leave' }));
+  await seedRecords(context, {
+    dayEntry: [createDayEntryFixture({ hours: [], leaveKind: 'leave' })],
+  });
 
   const { days } = await loadWatchState(context);
 
@@ -52,7 +53,7 @@ it('includes today and the next six days', async () => {
 
 it('marks only the days of an archived month as read-only', async () => {
   context.adapters.clock.setTime('2027-03-30T10:00');
-  await storeRecord(context, 'monthArchive', createMonthArchiveFixture({ month: '2027-03' }));
+  await seedRecords(context, { monthArchive: [createMonthArchiveFixture({ month: '2027-03' })] });
 
   const { days } = await loadWatchState(context);
 
@@ -63,11 +64,11 @@ it('marks only the days of an archived month as read-only', async () => {
 });
 
 it('lists day types and shortcuts in the order that the user chose', async () => {
-  await storeRecord(
-    context,
-    'dayType',
-    createDayTypeFixture({ id: 'holiday', name: 'Holiday', order: -1, leaveKind: 'leave' }),
-  );
+  await seedRecords(context, {
+    dayType: [
+      createDayTypeFixture({ id: 'holiday', name: 'Holiday', order: -1, leaveKind: 'leave' }),
+    ],
+  });
 
   const { sections } = await loadWatchState(context);
 
@@ -84,7 +85,7 @@ it('summarises the day type, hours, place and distance of a shortcut', async () 
 });
 
 it('omits a hidden day type', async () => {
-  await storeRecord(context, 'dayType', createDayTypeFixture({ id: 'old', archived: true }));
+  await seedRecords(context, { dayType: [createDayTypeFixture({ id: 'old', archived: true })] });
 
   const { sections } = await loadWatchState(context);
 

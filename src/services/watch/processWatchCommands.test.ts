@@ -6,18 +6,17 @@ import {
   createShortcutFixture,
 } from '../../../test/support/fixtures';
 import {
+  deleteStoredRecord,
+  findStoredRecord,
+  seedRecords,
+} from '../../../test/support/seedRecords';
+import {
   createWatchTestContext,
   queueWatchCommand,
-  storeRecord,
   TAP_TIME,
 } from '../../../test/support/watchFixtures';
-import {
-  findRecord,
-  findVersionedRecord,
-  listRecords,
-} from '../../infrastructure/database/readRecords';
+import { findVersionedRecord, listRecords } from '../../infrastructure/database/readRecords';
 import { dayEntries } from '../../infrastructure/database/schema';
-import { deleteRecord } from '../../infrastructure/database/writeRecords';
 import { processWatchCommands } from './processWatchCommands';
 
 const HOLIDAY = createDayTypeFixture({ id: 'holiday', hours: [], leaveKind: 'leave' });
@@ -25,7 +24,7 @@ const HOLIDAY = createDayTypeFixture({ id: 'holiday', hours: [], leaveKind: 'lea
 let context;
 
 function readDay(date = '2027-03-18') {
-  return context.database.read((session) => findRecord(session, 'dayEntry', date));
+  return findStoredRecord(context, 'dayEntry', date);
 }
 
 function setDatabaseReadOnly(isReadOnly) {
@@ -75,11 +74,9 @@ it('marks the day for sync', async () => {
 });
 
 it('applies commands in tap order, whatever their arrival order', async () => {
-  await storeRecord(
-    context,
-    'shortcut',
-    createShortcutFixture({ id: 'detour', dayTypeId: null, km: 9 }),
-  );
+  await seedRecords(context, {
+    shortcut: [createShortcutFixture({ id: 'detour', dayTypeId: null, km: 9 })],
+  });
   queueWatchCommand(context, {
     id: 'second',
     tapTime: TAP_TIME + 1,
@@ -93,7 +90,7 @@ it('applies commands in tap order, whatever their arrival order', async () => {
 });
 
 it('applies a second late tap that arrives after the first was applied', async () => {
-  await storeRecord(context, 'dayType', HOLIDAY);
+  await seedRecords(context, { dayType: [HOLIDAY] });
   queueWatchCommand(context, { id: 'first' });
   await processWatchCommands(context);
   queueWatchCommand(context, {
@@ -111,7 +108,7 @@ it('does not apply a command that is delivered again', async () => {
   queueWatchCommand(context, { id: 'first' });
   queueWatchCommand(context, { id: 'second', date: '2027-03-19', tapTime: TAP_TIME + 1 });
   await processWatchCommands(context);
-  await storeRecord(context, 'dayType', { ...HOLIDAY, id: 'course-day' });
+  await seedRecords(context, { dayType: [{ ...HOLIDAY, id: 'course-day' }] });
   queueWatchCommand(context, { id: 'first' });
 
   await processWatchCommands(context);
@@ -121,7 +118,7 @@ it('does not apply a command that is delivered again', async () => {
 
 it('replaces a day that was edited before the tap', async () => {
   context.adapters.clock.setTime(TAP_TIME - 1);
-  await storeRecord(context, 'dayEntry', createDayEntryFixture({ status: 'checked' }));
+  await seedRecords(context, { dayEntry: [createDayEntryFixture({ status: 'checked' })] });
   queueWatchCommand(context);
 
   await processWatchCommands(context);
@@ -130,7 +127,7 @@ it('replaces a day that was edited before the tap', async () => {
 });
 
 it('keeps a day that was edited after the tap', async () => {
-  await storeRecord(context, 'dayEntry', createDayEntryFixture());
+  await seedRecords(context, { dayEntry: [createDayEntryFixture()] });
   queueWatchCommand(context);
 
   await processWatchCommands(context);
@@ -140,11 +137,9 @@ it('keeps a day that was edited after the tap', async () => {
 
 it('keeps a day empty that was cleared after the tap', async () => {
   context.adapters.clock.setTime(TAP_TIME - 1);
-  await storeRecord(context, 'dayEntry', createDayEntryFixture());
+  await seedRecords(context, { dayEntry: [createDayEntryFixture()] });
   context.adapters.clock.setTime(TAP_TIME + 1);
-  await context.database.write((transaction) =>
-    deleteRecord(transaction, 'dayEntry', '2027-03-18'),
-  );
+  await deleteStoredRecord(context, 'dayEntry', '2027-03-18');
   queueWatchCommand(context);
 
   await processWatchCommands(context);
@@ -153,7 +148,7 @@ it('keeps a day empty that was cleared after the tap', async () => {
 });
 
 it('discards a command for an archived month', async () => {
-  await storeRecord(context, 'monthArchive', createMonthArchiveFixture());
+  await seedRecords(context, { monthArchive: [createMonthArchiveFixture()] });
   queueWatchCommand(context);
 
   await processWatchCommands(context);

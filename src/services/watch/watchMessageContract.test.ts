@@ -1,10 +1,10 @@
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
 import { createDayEntryFixture } from '../../../test/support/fixtures';
+import { seedRecords } from '../../../test/support/seedRecords';
 import {
   createWatchCommandFixture,
   createWatchTestContext,
-  storeRecord,
 } from '../../../test/support/watchFixtures';
 import { loadWatchState } from './loadWatchState';
 
@@ -27,7 +27,7 @@ it.each([
   ['WatchLabels', (state) => state.labels],
 ])('sends the properties that the Swift struct %s decodes', async (structName, selectValue) => {
   const context = await createWatchTestContext();
-  await storeRecord(context, 'dayEntry', createDayEntryFixture());
+  await seedRecords(context, { dayEntry: [createDayEntryFixture()] });
 
   const state = await loadWatchState(context);
 

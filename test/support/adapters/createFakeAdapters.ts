@@ -1,6 +1,5 @@
 import { createFakeLifecycle } from '../../../dev/adapters/createFakeLifecycle';
 import { createFakeNotifications } from '../../../dev/adapters/createFakeNotifications';
-import { createFakePermissions } from '../../../dev/adapters/createFakePermissions';
 import { createFakeWatchBridge } from '../../../dev/adapters/createFakeWatchBridge';
 import type {
   BuildConfiguration,
@@ -12,6 +11,7 @@ import { createFakeDateTimePicker } from './createFakeDateTimePicker';
 import { createFakeFilePicker } from './createFakeFilePicker';
 import { createFakeImageProcessor } from './createFakeImageProcessor';
 import { createFakeLocaleProvider } from './createFakeLocaleProvider';
+import { createFakePermissions } from './createFakePermissions';
 import { createFakeRecognizer } from './createFakeRecognizer';
 import { createMemoryFileStorage } from './createMemoryFileStorage';
 import { createMemorySecureStorage } from './createMemorySecureStorage';

@@ -9,8 +9,8 @@ export interface DocumentContent {
   qrCodes?: string[];
 }
 
-function encodeDocument(signature: Uint8Array, content: DocumentContent): Uint8Array {
-  const body = Buffer.from(`${CONTENT_MARKER}${JSON.stringify(content)}\n`);
+function encodeDocument(signature: Uint8Array, content: DocumentContent, trailer = ''): Uint8Array {
+  const body = Buffer.from(`${CONTENT_MARKER}${JSON.stringify(content)}\n${trailer}`);
   return new Uint8Array(Buffer.concat([signature, body]));
 }
 
@@ -21,7 +21,7 @@ export function createImageBytes(content: DocumentContent = {}): Uint8Array {
 
 /** Returns bytes that the fake adapters treat as a PDF whose text layer is `content.lines`. */
 export function createPdfBytes(content: DocumentContent = {}): Uint8Array {
-  return encodeDocument(Buffer.from('%PDF-1.7'), content);
+  return encodeDocument(Buffer.from('%PDF-1.7'), content, '%%EOF\n');
 }
 
 export function decodeDocumentContent(bytes: Uint8Array): DocumentContent {

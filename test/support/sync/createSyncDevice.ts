@@ -1,17 +1,15 @@
 import type { RecordsByType, RecordType } from '../../../src/domain/records/RecordType';
-import { findRecord } from '../../../src/infrastructure/database/readRecords';
-import { deleteRecord, saveRecord } from '../../../src/infrastructure/database/writeRecords';
 import type { DeviceAdapters } from '../../../src/infrastructure/device/DeviceAdapters';
 import { createSyncScheduler } from '../../../src/services/sync/createSyncScheduler';
 import { createTestContext } from '../createTestContext';
 import { createReceiptFixture } from '../fixtures';
+import { deleteStoredRecord, findStoredRecord, seedRecords } from '../seedRecords';
 
 export type SyncDevice = Awaited<ReturnType<typeof createSyncDevice>>;
 
 /** A simulated phone. Its scheduler is stopped, so that it syncs only when the test says so. */
 export async function createSyncDevice(overrides: Partial<DeviceAdapters> = {}) {
   const context = await createTestContext(overrides);
-  const { database } = context;
   const { fileStorage } = context.adapters;
   const syncScheduler = createSyncScheduler(context);
 
@@ -27,11 +25,10 @@ export async function createSyncDevice(overrides: Partial<DeviceAdapters> = {}) 
       return status;
     },
     saveRecord: <Type extends RecordType>(type: Type, data: RecordsByType[Type]) =>
-      database.write((transaction) => saveRecord(transaction, type, data)),
-    deleteRecord: (type: RecordType, key: string) =>
-      database.write((transaction) => deleteRecord(transaction, type, key)),
+      seedRecords(context, { [type]: [data] }),
+    deleteRecord: (type: RecordType, key: string) => deleteStoredRecord(context, type, key),
     findRecord: <Type extends RecordType>(type: Type, key: string) =>
-      database.read((session) => findRecord(session, type, key)),
+      findStoredRecord(context, type, key),
     writeFile: (path: string, text: string) =>
       fileStorage.writeBytes(fileStorage.getDocumentUri(path), new TextEncoder().encode(text)),
     readFile(path: string) {

@@ -1,7 +1,6 @@
 import { createTestContext } from '../../../../test/support/createTestContext';
 import { createReceiptFixture } from '../../../../test/support/fixtures';
-import { seedRecords } from '../../../../test/support/seedRecords';
-import { deleteRecord } from '../writeRecords';
+import { deleteStoredRecord, seedRecords } from '../../../../test/support/seedRecords';
 import { findDuplicateReceipt } from './receiptRepository';
 
 describe('findDuplicateReceipt', () => {
@@ -32,9 +31,7 @@ describe('findDuplicateReceipt', () => {
   });
 
   it('ignores a deleted receipt', async () => {
-    await context.database.write((transaction) =>
-      deleteRecord(transaction, 'receipt', 'receipt-1'),
-    );
+    await deleteStoredRecord(context, 'receipt', 'receipt-1');
 
     expect(await findReason({ fileHash: 'abc' })).toBeNull();
   });

@@ -4,8 +4,8 @@ import {
   createReportContext,
   exportAndUnzip,
   saveReceiptsWithFiles,
-  saveRecords,
 } from '../../../../test/support/reportContext';
+import { seedRecords } from '../../../../test/support/seedRecords';
 
 let context;
 
@@ -57,11 +57,11 @@ it('prints a month without any data on two pages', async () => {
 
 it('escapes markup in every text that the user typed', async () => {
   const text = '<b>&';
-  await saveRecords(context, 'reportDetails', [
-    { id: 'default', name: text, organisation: text, vehicle: text },
-  ]);
-  await saveRecords(context, 'category', [createCategoryFixture({ name: text })]);
-  await saveRecords(context, 'dayEntry', [createDayEntryFixture({ note: text })]);
+  await seedRecords(context, {
+    reportDetails: [{ id: 'default', name: text, organisation: text, vehicle: text }],
+    category: [createCategoryFixture({ name: text })],
+    dayEntry: [createDayEntryFixture({ note: text })],
+  });
   await saveReceiptsWithFiles(context, [{ merchant: text }]);
 
   const { html } = await exportAndUnzip(context);
@@ -86,14 +86,16 @@ it('lists the hours of a day in one column when twelve categories do not fit', a
   const ids = [...'ABCDEFGHIJKL'];
   const categories = ids.map((id) => createCategoryFixture({ id, name: `Subject${id}` }));
   const hours = ids.map((categoryId) => ({ categoryId, hours: 1.25 }));
-  await saveRecords(context, 'category', categories);
-  await saveRecords(context, 'dayEntry', [createDayEntryFixture({ hours })]);
+  await seedRecords(context, {
+    category: categories,
+    dayEntry: [createDayEntryFixture({ hours })],
+  });
 
   expect((await exportPages())[1].match(/Subject[A-L] 1\.25 h/g)).toHaveLength(12);
 });
 
 it('continues a note that is taller than a page without losing a line', async () => {
-  await saveRecords(context, 'dayEntry', [createDayEntryFixture({ note: '§\n'.repeat(1000) })]);
+  await seedRecords(context, { dayEntry: [createDayEntryFixture({ note: '§\n'.repeat(1000) })] });
 
   const lineCounts = (await exportPages()).map((page) => page.split('§').length - 1);
 

@@ -2,12 +2,12 @@ import {
   createDayEntryFixture,
   createMonthArchiveFixture,
   createReceiptFixture,
+  RECEIPT_PATH,
 } from '../../../../test/support/fixtures';
 import { startPairedDevices, syncInOrder } from '../../../../test/support/sync/pairDevices';
 import { dropConnection } from '../../../../test/support/sync/startTestSyncServer';
 import { openSyncConnection } from './openSyncConnection';
 
-const RECEIPT_PATH = 'receipts/receipt-1.jpg';
 const MEGABYTE = 1024 * 1024;
 const TWO_PART_TEXT = 'abc'.repeat(MEGABYTE);
 const DAY_MS = 86_400_000;

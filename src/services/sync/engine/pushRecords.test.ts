@@ -5,10 +5,9 @@ import {
   createReceiptFixture,
   RECORD_FIXTURES,
 } from '../../../../test/support/fixtures';
+import { listStoredRecords, seedRecords } from '../../../../test/support/seedRecords';
 import { startPairedDevices, syncInOrder } from '../../../../test/support/sync/pairDevices';
-import { listRecords } from '../../../infrastructure/database/readRecords';
 import { getRecordKey, RECORD_TYPES } from '../../../infrastructure/database/recordTables';
-import { saveRecord } from '../../../infrastructure/database/writeRecords';
 
 let server, phone, tablet;
 
@@ -50,15 +49,14 @@ it('pushes a record only once', async () => {
 });
 
 it('carries more records than fit in one page', async () => {
-  await phone.database.write(async (transaction) => {
-    for (let index = 0; index < 501; index += 1) {
-      await saveRecord(transaction, 'place', createPlaceFixture({ id: `place-${index}` }));
-    }
-  });
+  const place = Array.from({ length: 501 }, (_, index) =>
+    createPlaceFixture({ id: `place-${index}` }),
+  );
+  await seedRecords(phone, { place });
 
   await syncInOrder(phone, tablet);
 
-  expect(await tablet.database.read((session) => listRecords(session, 'place'))).toHaveLength(501);
+  expect(await listStoredRecords(tablet, 'place')).toHaveLength(501);
 });
 
 it('splits records that together exceed the request size', async () => {

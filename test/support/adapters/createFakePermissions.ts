@@ -2,7 +2,7 @@ import type {
   PermissionKind,
   Permissions,
   PermissionStatus,
-} from '../../src/infrastructure/device/permissions/Permissions';
+} from '../../../src/infrastructure/device/permissions/Permissions';
 
 export interface FakePermissions extends Permissions {
   /** The number of calls to `openSystemSettings`. */
