@@ -7,6 +7,7 @@ import {
   saveReceiptsWithFiles,
 } from '../../../test/support/reportContext';
 import { findStoredRecord, seedRecords } from '../../../test/support/seedRecords';
+import { listFileUris } from '../../../test/support/storageState';
 import { assertMonthsOpen } from '../months/assertMonthsOpen';
 import { loadMonthlyReport } from '../report/loadMonthlyReport';
 import { archiveMonth } from './archiveMonth';

@@ -3,7 +3,8 @@ import { findClosedArchive } from '../../infrastructure/database/repositories/ar
 import { hasMessageKey } from '../LocalizedError';
 import type { ProgressOptions } from '../Progress';
 import type { ServiceContext } from '../ServiceContext';
-import { createFileAtomically, EXPORTS_DIRECTORY } from '../files/createFileAtomically';
+import { createFileAtomically } from '../files/createFileAtomically';
+import { EXPORTS_DIRECTORY } from '../files/createTemporaryUri';
 import { loadMonthlyReport } from '../report/loadMonthlyReport';
 import { getZipFileName } from './exportFileNames';
 import { writeReportZip } from './writeReportZip';

@@ -1,11 +1,20 @@
 import { createTestContext } from '../../../../test/support/createTestContext';
-import { createCategoryFixture, createDayEntryFixture } from '../../../../test/support/fixtures';
+import {
+  createCategoryFixture,
+  createDayEntryFixture,
+  createReceiptFixture,
+} from '../../../../test/support/fixtures';
 import {
   createReportContext,
   exportAndUnzip,
+  REPORT_MONTH,
   saveReceiptsWithFiles,
 } from '../../../../test/support/reportContext';
 import { seedRecords } from '../../../../test/support/seedRecords';
+import { loadLocalization } from '../../preferences/preferences';
+import { loadMonthlyReport } from '../../report/loadMonthlyReport';
+import { buildReportHtml } from './buildReportHtml';
+import { getPageSize } from './pageLayout';
 
 let context;
 
@@ -13,9 +22,14 @@ beforeEach(async () => {
   context = await createReportContext();
 });
 
+async function renderHtml() {
+  const report = await loadMonthlyReport(context, REPORT_MONTH);
+  return buildReportHtml(report, await loadLocalization(context), getPageSize('GB'));
+}
+
 /** Returns the text of each page, with `|` between elements. */
-async function exportPages() {
-  const { html } = await exportAndUnzip(context);
+async function renderPages() {
+  const html = await renderHtml();
   return html
     .match(/<article.*?<\/article>/gs)
     .map((page) => page.replace(/(<[^>]*>)+/g, '|').replaceAll('\u00A0', ' '));
@@ -34,7 +48,7 @@ it.each([
   [3, '|01|02/03/2027|Librairie du Parc|Books|€40.00|€20.00|Total|€40.00|€20.00|'],
   [3, '|Zoé Martin · Activity and expense report · March 2027|Page 3 of 3|'],
 ])('prints on page %i: %s', async (pageNumber, expected) => {
-  expect((await exportPages())[pageNumber - 1]).toContain(expected);
+  expect((await renderPages())[pageNumber - 1]).toContain(expected);
 });
 
 it.each([
@@ -44,7 +58,7 @@ it.each([
 ])('uses the paper size of the region %s', async (regionCode, expected) => {
   context.adapters.localeProvider.setDeviceLocale({ regionCode });
 
-  await exportPages();
+  await exportAndUnzip(context);
 
   expect(context.adapters.pdfRenderer.documents[0].pageSize).toEqual(expected);
 });
@@ -52,7 +66,7 @@ it.each([
 it('prints a month without any data on two pages', async () => {
   context = await createTestContext();
 
-  expect(await exportPages()).toHaveLength(2);
+  expect(await renderPages()).toHaveLength(2);
 });
 
 it('escapes markup in every text that the user typed', async () => {
@@ -64,7 +78,7 @@ it('escapes markup in every text that the user typed', async () => {
   });
   await saveReceiptsWithFiles(context, [{ merchant: text }]);
 
-  const { html } = await exportAndUnzip(context);
+  const html = await renderHtml();
 
   expect(html).toContain('&lt;b&gt;&amp;');
   expect(html).not.toContain('<b>');
@@ -73,13 +87,13 @@ it('escapes markup in every text that the user typed', async () => {
 it('prints no invoice total when invoices differ in currency', async () => {
   await saveReceiptsWithFiles(context, [{ id: 'abroad', invoiceCurrency: 'GBP', order: 1 }]);
 
-  expect((await exportPages())[2]).toContain('|£40.00|€20.00|Total|€40.00|Expenses by category|');
+  expect((await renderPages())[2]).toContain('|£40.00|€20.00|Total|€40.00|Expenses by category|');
 });
 
 it('marks an expense without a file', async () => {
   await saveReceiptsWithFiles(context, [{ imagePath: null }]);
 
-  expect((await exportPages())[2]).toMatch(/\* No document attached.*\|01\*\|/s);
+  expect((await renderPages())[2]).toMatch(/\* No document attached.*\|01\*\|/s);
 });
 
 it('lists the hours of a day in one column when twelve categories do not fit', async () => {
@@ -91,23 +105,25 @@ it('lists the hours of a day in one column when twelve categories do not fit', a
     dayEntry: [createDayEntryFixture({ hours })],
   });
 
-  expect((await exportPages())[1].match(/Subject[A-L] 1\.25 h/g)).toHaveLength(12);
+  expect((await renderPages())[1].match(/Subject[A-L] 1\.25 h/g)).toHaveLength(12);
 });
 
 it('continues a note that is taller than a page without losing a line', async () => {
   await seedRecords(context, { dayEntry: [createDayEntryFixture({ note: '§\n'.repeat(1000) })] });
 
-  const lineCounts = (await exportPages()).map((page) => page.split('§').length - 1);
+  const lineCounts = (await renderPages()).map((page) => page.split('§').length - 1);
 
   expect(lineCounts.reduce((total, lineCount) => total + lineCount)).toBe(1000);
   expect(Math.max(...lineCounts)).toBe(79);
 });
 
 it('prints each of 500 receipts once, under a header on every page', async () => {
-  const receipts = Array.from({ length: 500 }, (_, index) => ({ id: `receipt-${index + 1}` }));
-  await saveReceiptsWithFiles(context, receipts);
+  const receipts = Array.from({ length: 500 }, (_, index) =>
+    createReceiptFixture({ id: `receipt-${index + 1}` }),
+  );
+  await seedRecords(context, { receipt: receipts });
 
-  const pages = await exportPages();
+  const pages = await renderPages();
 
   const numbers = pages
     .filter((page) => page.startsWith('|Receipts|No.|Date|Merchant|'))
