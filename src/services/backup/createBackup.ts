@@ -6,7 +6,7 @@ import { listReferencedPaths } from '../../infrastructure/database/repositories/
 import type { FileStorage } from '../../infrastructure/device/fileStorage/FileStorage';
 import type { ProgressOptions } from '../Progress';
 import type { ServiceContext } from '../ServiceContext';
-import { EXPORTS_DIRECTORY } from '../files/createFileAtomically';
+import { EXPORTS_DIRECTORY } from '../files/createTemporaryUri';
 import { readStoredFileSizes } from '../files/readStoredFileSizes';
 import { downloadMissingFiles } from '../sync/downloadMissingFiles';
 import { addRecordPages } from './addRecordPages';

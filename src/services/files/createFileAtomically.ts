@@ -1,8 +1,6 @@
 import type { DeviceAdapters } from '../../infrastructure/device/DeviceAdapters';
 import { discardFile } from '../export/discardFile';
-
-/** The subdirectory of the cache that holds exported ZIPs and files being written. */
-export const EXPORTS_DIRECTORY = 'exports';
+import { createTemporaryUri } from './createTemporaryUri';
 
 /** Moves the file that `writeFile` creates to `destinationUri` only once it is complete. */
 export async function createFileAtomically(
@@ -10,12 +8,10 @@ export async function createFileAtomically(
   destinationUri: string,
   writeFile: (temporaryUri: string) => Promise<void>,
 ): Promise<void> {
-  const { fileStorage, cryptography } = adapters;
-  const temporaryPath = `${EXPORTS_DIRECTORY}/${cryptography.createUuid()}.partial`;
-  const temporaryUri = fileStorage.getCacheUri(temporaryPath);
+  const temporaryUri = createTemporaryUri(adapters);
   try {
     await writeFile(temporaryUri);
-    await fileStorage.moveFile(temporaryUri, destinationUri);
+    await adapters.fileStorage.moveFile(temporaryUri, destinationUri);
   } catch (error) {
     await discardFile(adapters, temporaryUri);
     throw error;

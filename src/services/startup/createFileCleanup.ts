@@ -1,6 +1,6 @@
 import type { BackgroundTask } from '../BackgroundTask';
 import type { ServiceContext } from '../ServiceContext';
-import { EXPORTS_DIRECTORY } from '../files/createFileAtomically';
+import { EXPORTS_DIRECTORY } from '../files/createTemporaryUri';
 import { deleteOrphanedFiles } from '../files/deleteOrphanedFiles';
 
 /** Listing ten years of receipts would delay the first screen. */

@@ -24,6 +24,14 @@ it('downloads the files that the server has and leaves the others missing', asyn
   expect(paths.map(tablet.readFile)).toEqual([undefined, 'photo']);
 });
 
+it('replaces an empty file', async () => {
+  await tablet.writeFile(RECEIPT_PATH, '');
+
+  await downloadMissingFiles(tablet, [RECEIPT_PATH]);
+
+  expect(tablet.readFile(RECEIPT_PATH)).toBe('photo');
+});
+
 it('leaves a file missing when the server is unreachable', async () => {
   server.interceptors.beforeHandler = dropConnection;
 

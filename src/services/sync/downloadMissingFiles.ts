@@ -2,6 +2,7 @@ import { STORED_FILE_PATH } from '../../domain/records/storedFilePaths';
 import { SyncError } from '../../domain/sync/SyncError';
 import { throwIfCancelled, type ProgressOptions } from '../Progress';
 import type { ServiceContext } from '../ServiceContext';
+import { readStoredFileSizes } from '../files/readStoredFileSizes';
 import { downloadFiles } from './engine/downloadFiles';
 import { openSyncConnection } from './engine/openSyncConnection';
 import { loadSyncState } from './syncState';
@@ -9,10 +10,8 @@ import { loadSyncState } from './syncState';
 async function filterMissingPaths(context: ServiceContext, paths: string[]): Promise<string[]> {
   const { fileStorage } = context.adapters;
   const validPaths = [...new Set(paths)].filter((path) => STORED_FILE_PATH.test(path));
-  const fileSizes = await Promise.all(
-    validPaths.map((path) => fileStorage.getFileSize(fileStorage.getDocumentUri(path))),
-  );
-  return validPaths.filter((_path, index) => fileSizes[index] === null);
+  const storedSizes = await readStoredFileSizes(fileStorage, validPaths);
+  return validPaths.filter((path) => !storedSizes.has(path));
 }
 
 /**

@@ -4,8 +4,10 @@ import {
   createReceiptFixture,
   RECEIPT_PATH,
 } from '../../../../test/support/fixtures';
+import { listFileUris } from '../../../../test/support/storageState';
 import { startPairedDevices, syncInOrder } from '../../../../test/support/sync/pairDevices';
 import { dropConnection } from '../../../../test/support/sync/startTestSyncServer';
+import { createFileCleanup } from '../../startup/createFileCleanup';
 import { openSyncConnection } from './openSyncConnection';
 
 const MEGABYTE = 1024 * 1024;
@@ -109,12 +111,26 @@ it('announces each downloaded file, newest first', async () => {
 
 it('leaves no partial file after an interrupted download', async () => {
   await phone.saveReceiptWithFile(createReceiptFixture(), TWO_PART_TEXT);
-  const expectedUris = [...tablet.adapters.fileStorage.files.keys()];
+
   dropRequests('GET', /-1$/);
 
   await syncInOrder(phone, tablet);
 
-  expect([...tablet.adapters.fileStorage.files.keys()]).toEqual(expectedUris);
+  expect(listFileUris(tablet)).toEqual([]);
+});
+
+it('removes at launch the partial download of a process that was killed', async () => {
+  await phone.saveReceiptWithFile();
+  dropRequests('GET', /media/);
+  // A killed process does not reach its deleteFile call.
+  jest.spyOn(tablet.adapters.fileStorage, 'deleteFile').mockResolvedValueOnce();
+  await syncInOrder(phone, tablet);
+  const fileCleanup = createFileCleanup(tablet);
+
+  fileCleanup.start();
+  await fileCleanup.stop();
+
+  expect(listFileUris(tablet)).toEqual([]);
 });
 
 it('does not accept the content of one file as another', async () => {

@@ -5,6 +5,7 @@ import {
   addUploadedPath,
   removeUploadedPath,
 } from '../../../infrastructure/database/repositories/syncRepository';
+import { createTemporaryUri } from '../../files/createTemporaryUri';
 import type { SyncConnection } from './openSyncConnection';
 
 /** Well below the server's limit, so that a slow connection sends a part within the timeout. */
@@ -83,8 +84,8 @@ async function downloadParts(
 
 /** Leaves the file missing unless the server has an intact copy. */
 export async function downloadFile(connection: SyncConnection, path: string): Promise<void> {
-  const { fileStorage, cryptography } = connection.adapters;
-  const temporaryUri = fileStorage.getCacheUri(`sync/${cryptography.createUuid()}`);
+  const { fileStorage } = connection.adapters;
+  const temporaryUri = createTemporaryUri(connection.adapters);
   try {
     if (await downloadParts(connection, path, temporaryUri)) {
       await fileStorage.moveFile(temporaryUri, fileStorage.getDocumentUri(path));
