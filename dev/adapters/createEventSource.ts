@@ -1,4 +1,4 @@
-export interface EventSource<Value> {
+interface EventSource<Value> {
   /** Returns a function that removes `listener`. */
   addListener(listener: (value: Value) => void): () => void;
   emitEvent(value: Value): void;

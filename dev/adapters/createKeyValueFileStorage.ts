@@ -6,7 +6,7 @@ const CACHE_DIRECTORY_URI = 'file:///cache';
 const FREE_BYTE_COUNT = 10_000_000_000;
 
 /** File contents by URI. A `Map` is a valid store. */
-export interface FileStore {
+interface FileStore {
   get(uri: string): Uint8Array | undefined | Promise<Uint8Array | undefined>;
   set(uri: string, bytes: Uint8Array): unknown;
   delete(uri: string): unknown;

@@ -5,7 +5,7 @@ import { getStaticPreviewPorts, LOOPBACK_HOST } from '../ports';
 import { startDevelopmentSyncServer } from '../sync/startDevelopmentSyncServer';
 import { STATIC_PREVIEW_DIRECTORY } from './buildStaticPreview';
 
-export interface StaticPreview {
+interface StaticPreview {
   url: string;
   close(): Promise<void>;
 }

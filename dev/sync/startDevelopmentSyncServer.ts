@@ -8,7 +8,7 @@ import { registerFaultSwitch } from './registerFaultSwitch';
 
 const PREFLIGHT_CACHE_SECONDS = 600;
 
-export interface DevelopmentSyncServerOptions {
+interface DevelopmentSyncServerOptions {
   /** 0 selects a free port. */
   port: number;
   host: string;
@@ -18,7 +18,7 @@ export interface DevelopmentSyncServerOptions {
   configureServer?: (server: FastifyInstance) => void;
 }
 
-export interface DevelopmentSyncServer {
+interface DevelopmentSyncServer {
   url: string;
   setFault(fault: SyncFault): void;
   close(): Promise<void>;

@@ -10,7 +10,7 @@ export const DEFAULT_RATE_LIMIT_PER_MINUTE = 12_000;
 
 type Environment = Record<string, string | undefined>;
 
-export interface ServerConfiguration {
+interface ServerConfiguration {
   databaseUrl: string;
   host: string;
   port: number;

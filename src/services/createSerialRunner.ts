@@ -1,4 +1,4 @@
-export interface SerialRunner {
+interface SerialRunner {
   /** Runs take place one at a time, and all requests made during one share the next. */
   requestRun(): void;
   waitUntilIdle(): Promise<void>;

@@ -1,7 +1,7 @@
 import { MAX_HOURS_PER_DAY, MAX_KM_PER_DAY, MAX_NOTE_LENGTH } from '../limits';
 import { sumHours, type DayEntry } from './DayEntry';
 
-export interface DayLimit {
+interface DayLimit {
   field: 'hours' | 'km' | 'note';
   max: number;
 }

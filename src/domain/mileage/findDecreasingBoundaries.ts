@@ -2,7 +2,7 @@ import type { Cents } from '../money/Cents';
 import type { MileageTier } from './MileageTier';
 import { calculateTierAmount } from './calculateMileageTotal';
 
-export interface DecreasingBoundary {
+interface DecreasingBoundary {
   /** The index of the tier that starts above `boundaryKm`. */
   tierIndex: number;
   boundaryKm: number;

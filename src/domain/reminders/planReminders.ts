@@ -17,7 +17,7 @@ export interface ReminderSettings {
   time: { hours: number; minutes: number };
 }
 
-export interface PlannedReminder {
+interface PlannedReminder {
   kind: 'daily' | 'monthEnd';
   date: IsoDate;
   /** Milliseconds since the epoch. */

@@ -20,7 +20,7 @@ import { buildDayLines, buildReceiptLines } from './reportLines';
 import { sumByCategory } from './sumByCategory';
 
 /** The distance of `month` comes from `days`; `distances` supplies that of the other months. */
-export interface MonthlyReportInput extends YearMileageInput {
+interface MonthlyReportInput extends YearMileageInput {
   month: IsoMonth;
   days: readonly DayEntry[];
   receipts: readonly Receipt[];

@@ -21,7 +21,7 @@ export interface ReceiptGroupTotal extends Pick<Receipt, 'month' | 'status' | 'c
   claimedAmount: Cents;
 }
 
-export interface YearSummaryInput extends YearMileageInput {
+interface YearSummaryInput extends YearMileageInput {
   archives: readonly ArchiveSummary[];
   dayTotals: readonly MonthDayTotals[];
   receiptTotals: readonly ReceiptGroupTotal[];

@@ -1,7 +1,7 @@
 import { getWeekday, type IsoDate, type WeekdayIndex } from '../calendar/IsoDate';
 import { sumNumbers } from '../sumNumbers';
 
-export interface WeekDistance {
+interface WeekDistance {
   firstDate: IsoDate;
   lastDate: IsoDate;
   km: number;

@@ -5,7 +5,7 @@ const LOCAL_ADDRESS = /^(localhost|[\w-]+\.local|[\d.]+|\[[\da-f:]+\])([:/]|$)/i
 const HOSTNAME = /^([\p{L}\d_-]+(\.[\p{L}\d_-]+)*|\[[\da-f:]+\])$/u;
 
 /** The text for each code is `sync.serverUrlErrors.<errorCode>`. */
-export type ServerUrlResult =
+type ServerUrlResult =
   { serverUrl: string } | { errorCode: 'required' | 'invalid' | 'httpsRequired' };
 
 function parseHttpUrl(address: string): URL | null {

@@ -4,7 +4,7 @@ import { base32crockford } from '@scure/base';
 import { SYNC_KEY_BYTE_COUNT } from './syncKeys';
 
 /** The key and its checksum at five bits a character, without separators. */
-export const RECOVERY_CODE_LENGTH = 56;
+const RECOVERY_CODE_LENGTH = 56;
 
 const CHECKSUM_BYTE_COUNT = 3;
 const SEPARATORS = /[^\p{L}\p{N}]/gu;
@@ -29,7 +29,7 @@ const LOOK_ALIKE_CHARACTERS: Record<string, string> = {
 };
 
 /** The text for each code is `sync.recoveryCodeErrors.<errorCode>`. */
-export type RecoveryCodeResult =
+type RecoveryCodeResult =
   { syncKey: Uint8Array } | { errorCode: 'required' | 'tooShort' | 'tooLong' | 'typo' };
 
 /** Returns 14 groups of four characters, separated by hyphens. */

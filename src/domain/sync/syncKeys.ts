@@ -5,7 +5,7 @@ import { base64urlnopad, hex, utf8 } from '@scure/base';
 
 export const SYNC_KEY_BYTE_COUNT = 32;
 
-export interface DerivedKeys {
+interface DerivedKeys {
   token: string;
   encryptionKey: Uint8Array;
   idKey: Uint8Array;

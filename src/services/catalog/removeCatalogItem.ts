@@ -6,7 +6,7 @@ import { isItemReferenced } from '../../infrastructure/database/repositories/cat
 import { deleteRecord, saveRecord } from '../../infrastructure/database/writeRecords';
 import type { ServiceContext } from '../ServiceContext';
 
-export interface RemovalPlan {
+interface RemovalPlan {
   action: 'delete' | 'hide';
   reason: 'unused' | 'scheduled' | 'inUse' | 'builtIn';
 }

@@ -41,6 +41,7 @@ export function createFakeAdapters() {
     dateTimePicker: createFakeDateTimePicker(),
     filePicker: createFakeFilePicker(fileStorage),
     fileStorage,
+    haptics: { playFeedback: () => undefined },
     imageProcessor: createFakeImageProcessor(fileStorage),
     lifecycle: createFakeLifecycle(),
     localeProvider: createFakeLocaleProvider(),

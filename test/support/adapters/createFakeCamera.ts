@@ -6,7 +6,7 @@ import type { Camera, CameraPreviewProps } from '../../../src/infrastructure/dev
 import type { MemoryFileStorage } from './createMemoryFileStorage';
 import { createImageBytes } from './fakeDocuments';
 
-export interface FakeCamera extends Camera {
+interface FakeCamera extends Camera {
   /** When false, the preview reports a mount error instead of becoming ready. */
   isAvailable: boolean;
   /** Sets the next photo. With nothing queued, the photo is blank. */

@@ -3,7 +3,7 @@ import type { Clock } from '../../../src/infrastructure/device/clock/Clock';
 
 const DEFAULT_LOCAL_TIME = '2027-03-18T10:00';
 
-export interface FakeClock extends Clock {
+interface FakeClock extends Clock {
   /** Accepts an ISO 8601 string (local time unless it has an offset), a date or a timestamp. */
   setTime(time: string | Date | number): void;
   advanceTime(milliseconds: number): void;

@@ -11,7 +11,7 @@ export interface SelectedFile {
   bytes: Uint8Array;
 }
 
-export interface FakeFilePicker extends FilePicker {
+interface FakeFilePicker extends FilePicker {
   /** Stores the temporary copy that a picker would make, for a test that calls a service. */
   createPickedFile(file: SelectedFile): PickedFile;
   /** Sets what the user selects in the next picker. With nothing queued, the user cancels. */

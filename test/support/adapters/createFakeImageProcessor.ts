@@ -11,7 +11,7 @@ import { JPEG_SIGNATURE } from './fakeDocuments';
 const HEADER_BYTE_COUNT = 12;
 const OTHER_IMAGE_HEADER = /^(\x89PNG|GIF8|RIFF....WEBP|....ftyp)/s;
 
-export interface FakeImageProcessor extends ImageProcessor {
+interface FakeImageProcessor extends ImageProcessor {
   conversions: { sourceUri: string; options: JpegOptions }[];
 }
 

@@ -3,7 +3,7 @@ import type {
   LocaleProvider,
 } from '../../../src/infrastructure/device/localeProvider/LocaleProvider';
 
-export interface FakeLocaleProvider extends LocaleProvider {
+interface FakeLocaleProvider extends LocaleProvider {
   setDeviceLocale(changes: Partial<DeviceLocale>): void;
 }
 

@@ -4,9 +4,7 @@ import type {
   PermissionStatus,
 } from '../../../src/infrastructure/device/permissions/Permissions';
 
-export interface FakePermissions extends Permissions {
-  /** The number of calls to `openSystemSettings`. */
-  settingsOpenCount: number;
+interface FakePermissions extends Permissions {
   setStatus(kind: PermissionKind, status: PermissionStatus): void;
   /** Sets the user's answer to the system prompt. The default is `granted`. */
   setPromptAnswer(kind: PermissionKind, answer: 'granted' | 'denied'): void;
@@ -20,8 +18,7 @@ export function createFakePermissions(): FakePermissions {
   };
   const promptAnswers: typeof statuses = { camera: 'granted', notifications: 'granted' };
 
-  const permissions: FakePermissions = {
-    settingsOpenCount: 0,
+  return {
     getStatus: async (kind) => statuses[kind],
     async requestPermission(kind) {
       if (statuses[kind] === 'undetermined') {
@@ -29,9 +26,7 @@ export function createFakePermissions(): FakePermissions {
       }
       return statuses[kind];
     },
-    async openSystemSettings() {
-      permissions.settingsOpenCount += 1;
-    },
+    openSystemSettings: async () => undefined,
     setStatus(kind, status) {
       statuses[kind] = status;
     },
@@ -39,5 +34,4 @@ export function createFakePermissions(): FakePermissions {
       promptAnswers[kind] = answer;
     },
   };
-  return permissions;
 }

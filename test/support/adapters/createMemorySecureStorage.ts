@@ -1,6 +1,6 @@
 import type { SecureStorage } from '../../../src/infrastructure/device/secureStorage/SecureStorage';
 
-export interface MemorySecureStorage extends SecureStorage {
+interface MemorySecureStorage extends SecureStorage {
   items: Map<string, string>;
 }
 

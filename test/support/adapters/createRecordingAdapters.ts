@@ -1,6 +1,5 @@
 import { randomUUID } from 'node:crypto';
 import type { CrashReporter } from '../../../src/infrastructure/device/crashReporter/CrashReporter';
-import type { Haptics } from '../../../src/infrastructure/device/haptics/Haptics';
 import type {
   PageSize,
   PdfRenderer,
@@ -10,7 +9,7 @@ import type { SystemUi } from '../../../src/infrastructure/device/systemUi/Syste
 import type { MemoryFileStorage } from './createMemoryFileStorage';
 import { createPdfBytes } from './fakeDocuments';
 
-export interface SharedFile {
+interface SharedFile {
   uri: string;
   fileType: SharedFileType;
   /** The contents at the time of sharing. */
@@ -18,9 +17,8 @@ export interface SharedFile {
 }
 
 /** The output-only adapters. Each one lists its calls in order. */
-export interface RecordingAdapters {
+interface RecordingAdapters {
   crashReporter: CrashReporter & { errors: unknown[] };
-  haptics: Haptics & { feedbackKinds: string[] };
   pdfRenderer: PdfRenderer & { documents: { html: string; pageSize: PageSize }[] };
   sharing: Sharing & { sharedFiles: SharedFile[] };
   systemUi: SystemUi & { appearances: string[] };
@@ -31,10 +29,6 @@ export function createRecordingAdapters(fileStorage: MemoryFileStorage): Recordi
     crashReporter: {
       errors: [],
       captureError: (error) => void adapters.crashReporter.errors.push(error),
-    },
-    haptics: {
-      feedbackKinds: [],
-      playFeedback: (kind) => void adapters.haptics.feedbackKinds.push(kind),
     },
     pdfRenderer: {
       documents: [],
