@@ -2,7 +2,7 @@ import type { TFunction } from 'i18next';
 import type { WeekdayIndex } from '../domain/calendar/IsoDate';
 import type { Language } from '../domain/preferences/Language';
 import type { DeviceLocale } from '../infrastructure/device/localeProvider/LocaleProvider';
-import { createFormatters, type Formatters } from './createFormatters';
+import { getFormatters, type Formatters } from './getFormatters';
 import { i18n } from './i18n';
 import { DEFAULT_LOCALES } from './languages';
 
@@ -29,7 +29,7 @@ export function createLocalization(
 ): Localization {
   const usesDeviceLocale = deviceLocale.languageCode === language;
   const locale = usesDeviceLocale ? deviceLocale.languageTag : DEFAULT_LOCALES[language];
-  const formatters = createFormatters(locale);
+  const formatters = getFormatters(locale);
   return {
     ...formatters,
     language,

@@ -63,7 +63,7 @@ function cacheByOptions<Options, Formatter>(
   };
 }
 
-export function createFormatters(locale: string): Formatters {
+function createFormatters(locale: string): Formatters {
   const getNumberFormat = cacheByOptions(
     (options: Intl.NumberFormatOptions) => new Intl.NumberFormat(locale, options),
   );
@@ -105,3 +105,6 @@ export function createFormatters(locale: string): Formatters {
       new Intl.DateTimeFormat(locale, { hour: 'numeric', minute: '2-digit' }).format(time),
   };
 }
+
+/** Services ask for their formatters on every call, and share them with the screens. */
+export const getFormatters = cacheByOptions(createFormatters);
