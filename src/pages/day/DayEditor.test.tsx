@@ -202,3 +202,21 @@ it('stays on a day with unsaved input when the date changes', async () => {
 
   expect(screen.getByLabelText('Hours for Teaching')).toHaveDisplayValue('20');
 });
+
+it('re-renders only the row and the totals on a stepper tap', async () => {
+  await renderDayEditor();
+  // The first tap also makes the day a draft.
+  await pressButton('Increase Teaching');
+  const elements = screen.UNSAFE_root.findAll(({ type }) => ['Text', 'TextInput'].includes(type));
+  // A render gives an element a new props object.
+  const previousProps = new Set(elements.map(({ props }) => props));
+
+  await pressButton('Increase Teaching');
+
+  const renderedElements = elements.filter(({ props }) => !previousProps.has(props));
+  expect(renderedElements.map(({ props }) => props['aria-label'] ?? props.children)).toEqual([
+    'Total 0.5\u00a0h',
+    '0.5\u00a0h this week',
+    'Hours for Teaching',
+  ]);
+});

@@ -3,19 +3,13 @@ import { Keyboard } from 'react-native';
 import { ArchivedMonthBanner } from '../../components/ArchivedMonthBanner';
 import { LoadingState } from '../../components/LoadingState';
 import { Screen } from '../../components/screen/Screen';
-import {
-  DAYS_PER_WEEK,
-  getIndexInWeek,
-  listWeekDates,
-  shiftDate,
-  type IsoDate,
-} from '../../domain/calendar/IsoDate';
+import { listWeekDates, shiftDate, type IsoDate } from '../../domain/calendar/IsoDate';
 import { getMonth } from '../../domain/calendar/IsoMonth';
 import { getDayEntry, sumHours, type DayEntry } from '../../domain/day/DayEntry';
 import { useIsMonthArchived } from '../../hooks/useIsMonthArchived';
 import { useLocalization } from '../../hooks/useLocalization';
 import { getQueryData } from '../../redux/getQueryData';
-import { useDaysQuery } from '../../redux/queries/dayQueries';
+import { getSurroundingWeeks, useDaysQuery } from '../../redux/queries/dayQueries';
 import { DayActions } from './DayActions';
 import { DayHeader } from './DayHeader';
 import { HoursCard } from './HoursCard';
@@ -33,12 +27,9 @@ interface DayEditorProps {
   onChangeDate: (date: IsoDate) => void;
 }
 
-/** Loads the week of `date` with both neighbouring weeks, so that a swipe never waits. */
 function useSurroundingDays(date: IsoDate): DayEntry[] | undefined {
   const { firstWeekday } = useLocalization();
-  const firstDate = shiftDate(date, -getIndexInWeek(date, firstWeekday) - DAYS_PER_WEEK);
-  const lastDate = shiftDate(firstDate, 3 * DAYS_PER_WEEK - 1);
-  const data = getQueryData(useDaysQuery({ firstDate, lastDate }));
+  const data = getQueryData(useDaysQuery(getSurroundingWeeks(date, firstWeekday)));
   return data && data.firstDate <= date && date <= data.lastDate ? data.days : undefined;
 }
 

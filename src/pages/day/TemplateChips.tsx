@@ -21,9 +21,9 @@ export function TemplateChips(): ReactNode {
   const { date } = useOpenDay().storedDay;
   const { overwriteDay } = useDayEdit();
   const { selectTemplate, promptForDayType } = useTemplateActions();
-  const lastWorkingDay = getQueryData(useLastWorkingDayQuery(date));
   const dayTypeId = useEditValue(({ day }) => day.dayTypeId);
   const isEmpty = useEditValue(({ day }) => day.status === 'empty');
+  const lastWorkingDay = getQueryData(useLastWorkingDayQuery(date, { skip: !isEmpty }));
 
   return (
     <ScrollView
