@@ -1,6 +1,7 @@
-import { skipToken } from '@reduxjs/toolkit/query/react';
+import { useEffect, useState } from 'react';
 import { isPdfPath } from '../../domain/receipt/receiptFiles';
-import { useReceiptFileSourceQuery } from '../../redux/queries/receiptQueries';
+import { useAppDispatch } from '../../hooks/useAppStore';
+import { watchFileSource } from '../../redux/watchFileSource';
 
 /** `none` is an expense without a receipt; `missing` includes a file that sync has yet to fetch. */
 export type ReceiptFile =
@@ -8,13 +9,24 @@ export type ReceiptFile =
   | { kind: 'pdf'; imagePath: string }
   | { kind: 'photo'; source: string };
 
+/** Returns `undefined` while loading, so that a recycled row never shows its previous file. */
+function useFileSource(imagePath: string | null): string | null | undefined {
+  const dispatch = useAppDispatch();
+  const [loadedFile, setLoadedFile] = useState<{ imagePath: string; source: string | null }>();
+  useEffect(() => {
+    if (imagePath !== null) {
+      return dispatch(watchFileSource(imagePath, (source) => setLoadedFile({ imagePath, source })));
+    }
+  }, [dispatch, imagePath]);
+  return loadedFile?.imagePath === imagePath ? loadedFile.source : undefined;
+}
+
 export function useReceiptFile(imagePath: string | null): ReceiptFile {
-  // Unlike data, currentData never holds the previous file of a recycled row.
-  const { currentData: source, isError } = useReceiptFileSourceQuery(imagePath ?? skipToken);
+  const source = useFileSource(imagePath);
   if (imagePath === null) {
     return { kind: 'none' };
   }
-  if (source === null || isError) {
+  if (source === null) {
     return { kind: 'missing' };
   }
   if (isPdfPath(imagePath)) {

@@ -18,7 +18,6 @@ export const {
   useMonthReceiptsQuery,
   useReceiptQuery,
   useDuplicateReceiptQuery,
-  useReceiptFileSourceQuery,
   useCorrectionRulesQuery,
 } = databaseApi.injectEndpoints({
   endpoints: (build) => ({
@@ -34,13 +33,6 @@ export const {
       query: (criteria) => (context) =>
         context.database.read((session) => findDuplicateReceipt(session, criteria)),
       providesTags: ['receipt'],
-    }),
-    receiptFileSource: build.query<string | null, string>({
-      query: (imagePath) => (context) => {
-        const { fileStorage } = context.adapters;
-        return fileStorage.findImageSource(fileStorage.getDocumentUri(imagePath));
-      },
-      providesTags: ['file'],
     }),
     correctionRules: build.query<CorrectionRule[], void>({
       query: () => loadCorrectionRules,
