@@ -7,6 +7,7 @@ import { PreviewScreen } from '../pages/preview/PreviewScreen';
 import { ReceiptsScreen } from '../pages/receipts/ReceiptsScreen';
 import { useReminderTaps } from '../pages/reminders/useReminderTaps';
 import { SettingsScreen } from '../pages/settings/SettingsScreen';
+import { TabLocalization } from './TabLocalization';
 import { FloatingTabBar } from './tabBar/FloatingTabBar';
 
 const Tabs = createBottomTabNavigator<TabParamList>();
@@ -16,6 +17,7 @@ export function MainTabs(): ReactNode {
   return (
     <Tabs.Navigator
       screenOptions={{ headerShown: false }}
+      screenLayout={({ children }) => <TabLocalization>{children}</TabLocalization>}
       tabBar={(props) => <FloatingTabBar {...props} />}
     >
       <Tabs.Screen name="Today" component={TodayScreen} />

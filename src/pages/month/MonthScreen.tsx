@@ -1,13 +1,13 @@
 import type { ReactNode } from 'react';
 import { LoadingState } from '../../components/LoadingState';
 import { Screen } from '../../components/screen/Screen';
-import { useAppSelector } from '../../hooks/useAppStore';
+import { useDeferredWhileHidden } from '../../hooks/useDeferredWhileHidden';
 import { useMonthDays } from '../../hooks/useMonthDays';
-import { selectSelectedMonth } from '../../redux/slices/calendarSlice';
+import { useSelectedMonth } from '../../hooks/useSelectedMonth';
 import { MonthCalendar } from './MonthCalendar';
 
 export function MonthScreen(): ReactNode {
-  const monthDays = useMonthDays(useAppSelector(selectSelectedMonth));
+  const monthDays = useDeferredWhileHidden(useMonthDays(useSelectedMonth()));
   if (!monthDays) {
     return (
       <Screen>

@@ -3,17 +3,16 @@ import type { ReactNode } from 'react';
 import { IconButton } from '../../components/IconButton';
 import { Header } from '../../components/screen/Header';
 import { MonthSwitcher } from '../../components/screen/MonthSwitcher';
-import { useAppSelector } from '../../hooks/useAppStore';
 import { useLocalization } from '../../hooks/useLocalization';
+import { useSelectedMonth } from '../../hooks/useSelectedMonth';
 import { capitalizeFirstLetter } from '../../i18n/capitalizeFirstLetter';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
-import { selectSelectedMonth } from '../../redux/slices/calendarSlice';
 import { ReportScreen } from './ReportScreen';
 
 export function PreviewScreen(): ReactNode {
   const { t, formatMonth } = useLocalization();
   const navigation = useAppNavigation();
-  const month = useAppSelector(selectSelectedMonth);
+  const month = useSelectedMonth();
   return (
     <ReportScreen
       month={month}

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { LoadingState } from '../../components/LoadingState';
 import { ListScreen } from '../../components/screen/ListScreen';
@@ -25,7 +26,8 @@ const LIST_PROPS = {
 
 /** The report of `month`, live or archived. Preview and Archives differ only in `header`. */
 export function ReportScreen({ month, header }: ReportScreenProps): ReactNode {
-  const preview = getQueryData(useReportPreviewQuery(month));
+  // A write waits for the subscribed queries, so a hidden report reloads only when it is shown again.
+  const preview = getQueryData(useReportPreviewQuery(month, { skip: !useIsFocused() }));
   // The previous month's report stays on screen until that of `month` has loaded.
   const isArchived = useIsMonthArchived(preview?.report.month ?? month);
   const items = preview ? listReportItems(preview.report) : [];

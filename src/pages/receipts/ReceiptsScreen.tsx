@@ -11,24 +11,24 @@ import { Header } from '../../components/screen/Header';
 import { MonthSwitcher } from '../../components/screen/MonthSwitcher';
 import { ScreenFrame } from '../../components/screen/ScreenFrame';
 import type { Receipt } from '../../domain/receipt/Receipt';
-import { useAppSelector } from '../../hooks/useAppStore';
+import { useDeferredWhileHidden } from '../../hooks/useDeferredWhileHidden';
 import { useIsMonthArchived } from '../../hooks/useIsMonthArchived';
 import { useLocalization } from '../../hooks/useLocalization';
 import { usePermission } from '../../hooks/usePermission';
+import { useSelectedMonth } from '../../hooks/useSelectedMonth';
 import { capitalizeFirstLetter } from '../../i18n/capitalizeFirstLetter';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { getQueryData } from '../../redux/getQueryData';
 import { useMonthReceiptsQuery } from '../../redux/queries/receiptQueries';
-import { selectSelectedMonth } from '../../redux/slices/calendarSlice';
 import { ReceiptImporter } from './ReceiptImporter';
 import { ReceiptList } from './ReceiptList';
 
 export function ReceiptsScreen(): ReactNode {
   const { t, formatMonth } = useLocalization();
   const navigation = useAppNavigation();
-  const month = useAppSelector(selectSelectedMonth);
+  const month = useSelectedMonth();
   const isArchived = useIsMonthArchived(month);
-  const monthReceipts = getQueryData(useMonthReceiptsQuery(month));
+  const monthReceipts = useDeferredWhileHidden(getQueryData(useMonthReceiptsQuery(month)));
   const cameraPermission = usePermission('camera');
   const [isImportSheetOpen, setIsImportSheetOpen] = useState(false);
   const listRef = useRef<FlashListRef<Receipt>>(null);

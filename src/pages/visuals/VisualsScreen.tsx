@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import { useDeferredValue, useState, type ReactNode } from 'react';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { BackHeader } from '../../components/screen/BackHeader';
 import { Screen } from '../../components/screen/Screen';
@@ -17,6 +17,8 @@ export function VisualsScreen({ route }: ScreenProps<'Visuals'>): ReactNode {
   const { month } = route.params;
   const [period, setPeriod] = useState<(typeof PERIODS)[number]>('month');
   const [year, setYear] = useState(getYear(month));
+  // The charts follow in a background render, so that the screen starts to slide in at once.
+  const showsCharts = useDeferredValue(true, false);
   const monthName = capitalizeFirstLetter(formatMonth(month, 'withYear'));
   return (
     <Screen
@@ -35,7 +37,7 @@ export function VisualsScreen({ route }: ScreenProps<'Visuals'>): ReactNode {
       }
     >
       {period === 'month' ? (
-        <MonthCharts month={month} />
+        showsCharts && <MonthCharts month={month} />
       ) : (
         <>
           <YearSwitcher year={year} onChange={setYear} />
