@@ -52,10 +52,19 @@ describe('findMerchant', () => {
     expect(findMerchantInText('JANE SMITH | MILL PHARMACY | 4 Mill Road')).toBe('Mill Pharmacy');
   });
 
-  it('skips a street without a keyword above the town', () => {
-    expect(findMerchantInText('MAISON VERTE | AUTOROUTE DU SUD | 75011 PARIS')).toBe(
-      'Maison Verte',
-    );
+  it.each([
+    ['a street without a keyword', 'AUTOROUTE DU SUD | 17000 VILLENEUVE'],
+    ['the town', 'VILLENEUVE | 4 rue du Port | 17000 VILLENEUVE | Retrait à Villeneuve'],
+    ['a shopping centre', 'Riverside Market Centre | 4 Mill Road'],
+  ])('skips %s under the name', (_, text) => {
+    expect(findMerchantInText(`MAISON VERTE | ${text}`)).toBe('Maison Verte');
+  });
+
+  it.each([
+    ['LA TABLE', 'La Table'],
+    ['J.B. LEE', 'J.B. Lee'],
+  ])('accepts the short name %s above a branch', (name, expected) => {
+    expect(findMerchantInText(`${name} | Riverside | 4 Mill Road`)).toBe(expected);
   });
 
   it('prefers the company of the web address to an unlabelled buyer', () => {

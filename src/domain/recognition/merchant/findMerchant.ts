@@ -9,7 +9,7 @@ import { listNameCandidates, type NameCandidate } from './listNameCandidates';
 import { TRADE } from './merchantKeywords';
 import { refineName } from './refineName';
 
-const REGULAR_WORD = /\p{Lu}[\p{Lu}&]{2,}|\p{Lu}\p{Ll}{2,}|\p{Ll}{4,}(?!.*\d)/gu;
+const REGULAR_WORD = /\p{Lu}[\p{Lu}&.'-]{2,}|\p{Lu}\p{Ll}[\p{Ll}'-]+|\p{Ll}{4,}(?!.*\d)/gu;
 const MIN_LEGIBLE_FRACTION = 0.55;
 
 /** Rejects what a logo or the paper's edge is read as, such as `iM a& <n`. */

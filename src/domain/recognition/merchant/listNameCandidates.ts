@@ -3,13 +3,14 @@ import { foldText } from '../text/foldText';
 import { isAddressKind, type LineKind } from './classifyLine';
 import { extractName, type ExtractedName } from './extractName';
 import { isLabel, isPlausibleName } from './isPlausibleName';
+import { SHARED_SITE } from './merchantKeywords';
 
 export interface NameCandidate extends ExtractedName {
   foldedName: string;
   isOnFirstLine: boolean;
   /** Whether the name is near the top and precedes the first address or contact line. */
   isInHeader: boolean;
-  /** Whether the next line is an address or a contact line. */
+  /** Whether the next line is an address or a contact line, and this one is no location. */
   isAboveDetails: boolean;
 }
 
@@ -17,6 +18,9 @@ const MAX_HEADER_LINE_COUNT = 8;
 const SEARCHED_LINE_COUNT = 12;
 const BARE_PRICE = /^\W?\d+[.,]\d\d(?: \S{1,3})?$/;
 const HEADING_OR_SLOGAN_END = /:$|!\W*$/;
+/** An article or a title makes a name of a keyword: `LA TABLE`. */
+const NAME_PREFIX = /^(?:THE|L[AE]|EL|AU|MR)[ .]|^L'/;
+const POSTAL_CODE_PREFIX = /^[\d-]+\W*/;
 const CARD_SLIP_DATE = /^LE \d\d\/\d\d/;
 
 function isDetailsLine(kind: LineKind | undefined): boolean {
@@ -41,9 +45,23 @@ function isNamePosition(index: number, lines: ReceiptLine[], kinds: LineKind[]):
   );
 }
 
+/** Matches what stands between a name and its address: a site, or a street without a keyword. */
+function isLocation(index: number, lines: ReceiptLine[], kinds: LineKind[]): boolean {
+  return (
+    index > 0 && (kinds[index + 1] === 'town' || SHARED_SITE.test(lines[index]?.foldedText ?? ''))
+  );
+}
+
+function listTownNames(lines: ReceiptLine[], kinds: LineKind[]): string[] {
+  return lines
+    .filter((_, index) => kinds[index] === 'town')
+    .map(({ foldedText }) => foldedText.replace(POSTAL_CODE_PREFIX, ''));
+}
+
 function isPlausibleCandidate(candidate: NameCandidate): boolean {
   // A keyword alone is a name on the first line above an address, as at a Total filling station.
-  const isKeywordAllowed = candidate.isOnFirstLine && candidate.isAboveDetails;
+  const isKeywordAllowed =
+    (candidate.isOnFirstLine && candidate.isAboveDetails) || NAME_PREFIX.test(candidate.foldedName);
   return (
     isPlausibleName(candidate.foldedName, candidate.isDeclared) &&
     (isKeywordAllowed || !isLabel(candidate.foldedName))
@@ -55,20 +73,24 @@ export function listNameCandidates(lines: ReceiptLine[], kinds: LineKind[]): Nam
   const detailsIndex = kinds.findIndex((kind, index) => index > 0 && isDetailsLine(kind));
   const lastHeaderIndex = detailsIndex < 0 ? lines.length : detailsIndex;
   const cardSlipNameIndex = findCardSlipNameIndex(lines);
-  return lines.flatMap(({ text }, index) => {
-    if (index < cardSlipNameIndex || kinds[index] === 'price' || kinds[index] === 'recipient') {
+  const townNames = new Set(listTownNames(lines, kinds));
+  return lines.flatMap(({ text, foldedText }, index) => {
+    if (
+      townNames.has(foldedText) ||
+      index < cardSlipNameIndex ||
+      kinds[index] === 'price' ||
+      kinds[index] === 'recipient'
+    ) {
       return [];
     }
     const extractedName = extractName(text);
-    const nextKind = kinds[index + 1];
     const candidate = {
       name: extractedName.name,
       foldedName: foldText(extractedName.name),
       isDeclared: extractedName.isDeclared || index === cardSlipNameIndex,
       isOnFirstLine: index === 0,
       isInHeader: index < MAX_HEADER_LINE_COUNT && index <= lastHeaderIndex,
-      // After the first line, what stands above a town is usually a street without a keyword.
-      isAboveDetails: isDetailsLine(nextKind) && (index === 0 || nextKind !== 'town'),
+      isAboveDetails: isDetailsLine(kinds[index + 1]) && !isLocation(index, lines, kinds),
     };
     const isEligible = candidate.isDeclared || isNamePosition(index, lines, kinds);
     return isEligible && isPlausibleCandidate(candidate) ? [candidate] : [];

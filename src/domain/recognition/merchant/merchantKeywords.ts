@@ -1,13 +1,14 @@
 import { createKeywordPattern } from '../text/createKeywordPattern';
 
-const MIN_TRADE_SUBSTRING_LENGTH = 8;
+/** A shorter keyword would match inside names: `mart` in `Martin`. */
+const MIN_SUBSTRING_LENGTH = 8;
 
 /** Document titles, greetings, staff and table headings. */
 export const BOILERPLATE = createKeywordPattern({
   common: 'ticket de, ticket no, duplicat, client, transac, descri, contactless, www, http',
   en: `receipt, invoice, bill to, s copy, merchant copy, customer, welcome, thank, please,
-    cashier, server, order no, your order, order number, see you, come again, returnable, loyalty,
-    rewards, subtotal, cash sale, purchase, approved, authoriz, qty, feedback, survey,
+    cashier, manager, server, order no, your order, order number, see you, come again, returnable,
+    loyalty, rewards, subtotal, cash sale, purchase, approved, authoriz, qty, feedback, survey,
     opening hours, cash bill, guest check`,
   fr: `facture, reçu, copie, bienvenue, bonjour, merci de, remercie, à bientôt, caiss, vendeu,
     serveu, ouvert du, ouvert de, ouverture, vous avez, horaires, lundi, qté, désignation,
@@ -78,6 +79,22 @@ export const STREET = createKeywordPattern({
   bg: 'бул, гр, жк',
 });
 
+/** Sites that host many merchants, and so name a branch. */
+export const SHARED_SITE = createKeywordPattern(
+  {
+    common: 'shopping, centre, center, terminal',
+    en: 'mall, airport, retail park, square',
+    fr: 'gare, aéroport, aire de, galerie marchande',
+    de: 'bahnhof, hauptbahnhof, hbf, flughafen',
+    es: 'centro comercial, aeropuerto',
+    pt: 'aeroporto',
+    ru: 'тц, трц, аэропорт, вокзал',
+    uk: 'аеропорт',
+    bg: 'летище',
+  },
+  MIN_SUBSTRING_LENGTH,
+);
+
 /** Words that can be part of a name, but are no name on their own. */
 export const GENERIC_NAME = createKeywordPattern({
   common: 'eur, euro, ticket, original, terminal',
@@ -105,5 +122,5 @@ export const TRADE = createKeywordPattern(
     uk: 'крамниця, маркет',
     bg: 'хранителни стоки, дрогерия',
   },
-  MIN_TRADE_SUBSTRING_LENGTH,
+  MIN_SUBSTRING_LENGTH,
 );
