@@ -87,7 +87,7 @@ export const CARD = createKeywordPattern({
   pt: 'cartão, multibanco, mb way, pix',
   ro: 'card',
   ru: 'безнал, карта, картой, электронными',
-  uk: 'безготівк, картк',
+  uk: 'безго, картк',
   bg: 'карта, дебитна, кредитна',
 });
 

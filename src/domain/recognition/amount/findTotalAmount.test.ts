@@ -106,6 +106,10 @@ describe('findTotalAmount', () => {
     expect(findAmountInText(text)).toBe(140);
   });
 
+  it('reads a card payment whose long label is misread after its stem', () => {
+    expect(findAmountInText('Кава 2,00 | БЕЗГОТ1ВК0ВА 12,40')).toBe(1240);
+  });
+
   it('reads a total whose keyword is illegible from the cash and the change', () => {
     expect(findAmountInText('##### 12,40 | Bar 20,00 | Rückgeld 7,60')).toBe(1240);
   });
