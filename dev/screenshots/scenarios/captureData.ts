@@ -4,6 +4,21 @@ import { openApp } from '../../automation/simulatedPhone';
 import type { AppDriver } from '../createAppDriver';
 import { stallFileReads } from '../deviceFaults';
 
+/** Restore offers its choices only when rates changed and records were deleted since the backup. */
+async function changeDataAfterBackup(app: AppDriver): Promise<void> {
+  const { t } = app;
+  await app.openSetting(t('rates.reimbursement.title'));
+  await app.fillField(t('rates.reimbursement.allowance'), '21');
+  await app.tapControl(t('common.actions.save'));
+  await app.tapControl(t('rates.change.correct'));
+  await app.tapControl(t('rates.change.apply'));
+
+  await app.openTab('Receipts');
+  await app.tapControl('Gare Centrale');
+  await app.tapControl(t('receipts.delete.action'));
+  await app.tapControl(t('common.actions.delete'));
+}
+
 export async function captureData(app: AppDriver): Promise<void> {
   const { page, t } = app;
   await openApp(page, 'sample');
@@ -15,7 +30,10 @@ export async function captureData(app: AppDriver): Promise<void> {
   await app.tapControl(t('backup.deleteAll.action'));
   await app.fillField(t('backup.deleteAll.wordLabel', { word: t('backup.deleteAll.word') }), 'OK');
   await app.captureOverlay('delete-all-dialog-invalid');
+  await app.closeScreen();
 
+  await changeDataAfterBackup(app);
+  await app.openSetting(t('settings.home.data'));
   await app.tapControl(t('backup.data.restore'));
   await app.captureScreen('restore');
   const foreignFile = { ...backup, buffer: Buffer.from('This file is not a database.') };

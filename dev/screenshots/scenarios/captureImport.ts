@@ -50,6 +50,7 @@ export async function captureImport(app: AppDriver): Promise<void> {
   await openApp(page, 'sample');
   await setRecognizedLines(page, []);
   await app.openTab('Receipts');
+  await app.waitForText(t('receipts.list.claimed'));
   await app.tapControl(t('receipts.actions.import'));
   await app.captureOverlay('sheet', t('common.actions.close'));
 

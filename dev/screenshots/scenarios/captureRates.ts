@@ -1,3 +1,4 @@
+import { describeMonthRange } from '../../../src/pages/rates/describeMonthRange';
 import { openApp } from '../../automation/simulatedPhone';
 import type { AppDriver } from '../createAppDriver';
 
@@ -24,8 +25,8 @@ async function captureMileage(app: AppDriver): Promise<void> {
 }
 
 async function capturePeriods(app: AppDriver): Promise<void> {
-  const { t, formatMonth } = app;
-  const range = t('rates.range.from', { start: formatMonth('2027-03', 'withYear') });
+  const { t } = app;
+  const range = describeMonthRange({ startMonth: '2027-03', endMonth: null }, app);
   await app.openSetting(t('rates.periods.title'));
   await app.captureScreen('periods');
   await app.tapControl(t('rates.periods.add'));

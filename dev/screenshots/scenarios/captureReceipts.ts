@@ -9,8 +9,9 @@ async function captureNewExpense(app: AppDriver): Promise<void> {
   await app.tapControl(t('receipts.import.expense'));
   await app.captureScreen('new-expense');
   await app.tapControl(t('receipts.review.date'));
+  await app.captureScreen('date-sheet');
   await page.getByTestId('date-time-picker').fill('2027-02-26');
-  await app.captureOverlay('date-sheet', t('common.actions.done'));
+  await app.tapControl(t('common.actions.done'));
   await app.tapControl(t('receipts.review.changeCurrency', { currency: 'EUR' }));
   await app.fillField(t('common.currency.search'), 'CHF');
   await app.captureScreen('invoice-currency');

@@ -13,12 +13,16 @@ export async function captureSettings(app: AppDriver): Promise<void> {
   const { page, t } = app;
   await openApp(page, 'sample');
   await app.openTab('Settings');
-  await app.captureScreen('home');
   for (const { fileName, titleKey } of STATIC_SCREENS) {
     await app.tapControl(t(titleKey));
     await app.captureScreen(fileName);
     await app.closeScreen();
   }
+
+  // The rows' values load without a spinner, so this screen is not captured first.
+  await app.captureScreen('home');
+  await app.scrollToText(t('settings.home.reimbursement'));
+  await app.captureViewport('home-reimbursement');
 
   await app.tapControl(t('settings.home.usualWeek'));
   await app.captureScreen('usual-week');
