@@ -9,6 +9,7 @@ export async function captureArchives(app: AppDriver): Promise<void> {
   await app.tapControl(t('preview.archive.action'));
   await app.tapControl(t('preview.blocked.action'));
   await app.tapControl(t('common.actions.confirm'));
+  await app.waitForText(t('receipts.list.confirmedCount', { count: 6 }));
   await app.tapControl(t('preview.archive.action'));
   await app.captureOverlay('unchecked-days-dialog', t('preview.archive.confirm'));
   await app.captureOverlay('backup-dialog', t('preview.notNow'));
