@@ -2,22 +2,22 @@ import ExportCurve from 'iconsax-react-nativejs/dist/cjs/ExportCurve';
 import type { ReactNode } from 'react';
 import { Button } from '../../components/Button';
 import { ProgressDialog } from '../../components/overlay/ProgressDialog';
-import type { MonthlyReport } from '../../domain/report/MonthlyReport';
+import type { IsoMonth } from '../../domain/calendar/IsoMonth';
 import { useLocalization } from '../../hooks/useLocalization';
 import { useReopenMonth } from '../../hooks/useReopenMonth';
 import { useArchiveReport } from './actions/useArchiveReport';
 import { useExportReport } from './actions/useExportReport';
 
 interface ReportActionsProps {
-  report: MonthlyReport;
+  month: IsoMonth;
   isArchived: boolean;
 }
 
-export function ReportActions({ report, isArchived }: ReportActionsProps): ReactNode {
+export function ReportActions({ month, isArchived }: ReportActionsProps): ReactNode {
   const { t } = useLocalization();
-  const [exportReport, runningExport] = useExportReport(report);
-  const [archiveReport, runningArchive] = useArchiveReport(report);
-  const reopenMonth = useReopenMonth(report.month);
+  const [exportReport, runningExport] = useExportReport(month);
+  const [archiveReport, runningArchive] = useArchiveReport(month);
+  const reopenMonth = useReopenMonth(month);
   return (
     <>
       <Button

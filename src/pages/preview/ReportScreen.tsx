@@ -54,7 +54,7 @@ export function ReportScreen({ month, header }: ReportScreenProps): ReactNode {
     <ListScreen
       {...screenProps}
       ListHeaderComponent={<ReportSummary {...preview} isArchived={isArchived} />}
-      footer={<ReportActions report={preview.report} isArchived={isArchived} />}
+      footer={<ReportActions month={month} isArchived={isArchived} />}
     />
   );
 }

@@ -49,6 +49,7 @@ export async function writeReportZip(
   const { fileStorage, clock } = context.adapters;
   assertReceiptsConfirmed(report);
   await assertNoDuplicateClaim(context, report);
+  options.onProgress?.({ completedCount: 0, totalCount: report.receipts.length });
   await downloadMissingFiles(context, listReceiptPaths(report), options);
   const localization = await loadLocalization(context);
   const receiptEntries = await listReceiptEntries(context, report, localization);

@@ -1,24 +1,32 @@
-import type { MonthlyReport } from '../../../domain/report/MonthlyReport';
+import type { IsoMonth } from '../../../domain/calendar/IsoMonth';
 import { useAdapters } from '../../../hooks/useAdapters';
 import { useDialogs } from '../../../hooks/useDialogs';
 import { useLocalization } from '../../../hooks/useLocalization';
 import type { RunningOperation } from '../../../hooks/useProgress';
+import { useService } from '../../../hooks/useService';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
 import { archiveMonth } from '../../../services/archives/archiveMonth';
+import { loadMonthlyReport } from '../../../services/report/loadMonthlyReport';
 import { useZipService } from './useZipService';
 
-/** Returns a function that archives `report`, asking first when days are unchecked. */
+/** Returns a function that archives `month`, asking first when days are unchecked. */
 export function useArchiveReport(
-  report: MonthlyReport,
+  month: IsoMonth,
 ): [archiveReport: () => Promise<void>, runningOperation: RunningOperation | null] {
   const { t } = useLocalization();
   const { haptics } = useAdapters();
   const { confirmAction } = useDialogs();
   const navigation = useAppNavigation();
-  const [storeArchive, runningOperation] = useZipService(archiveMonth, report);
+  const loadReport = useService(loadMonthlyReport);
+  const [storeArchive, runningOperation] = useZipService(archiveMonth, month);
 
   async function confirmUncheckedDays(): Promise<boolean> {
-    const { uncheckedDates, unconfirmedReceiptIds } = report.warnings;
+    // The report on screen may still be reloading after an edit.
+    const result = await loadReport(month);
+    if (!result.isSuccess) {
+      return false;
+    }
+    const { uncheckedDates, unconfirmedReceiptIds } = result.value.warnings;
     // An unconfirmed receipt blocks the archive whatever the user would answer.
     if (uncheckedDates.length === 0 || unconfirmedReceiptIds.length > 0) {
       return true;

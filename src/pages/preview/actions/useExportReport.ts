@@ -1,4 +1,4 @@
-import type { MonthlyReport } from '../../../domain/report/MonthlyReport';
+import type { IsoMonth } from '../../../domain/calendar/IsoMonth';
 import type { RunningOperation } from '../../../hooks/useProgress';
 import { useService } from '../../../hooks/useService';
 import type { ServiceContext } from '../../../services/ServiceContext';
@@ -9,11 +9,11 @@ function shareZip({ adapters }: ServiceContext, zipUri: string): Promise<void> {
   return adapters.sharing.shareFile(zipUri, 'zip');
 }
 
-/** Returns a function that builds the ZIP of `report` and then opens the share sheet. */
+/** Returns a function that builds the ZIP of `month` and then opens the share sheet. */
 export function useExportReport(
-  report: MonthlyReport,
+  month: IsoMonth,
 ): [exportReport: () => Promise<void>, runningOperation: RunningOperation | null] {
-  const [buildZip, runningOperation] = useZipService(exportMonth, report);
+  const [buildZip, runningOperation] = useZipService(exportMonth, month);
   const openShareSheet = useService(shareZip);
 
   async function exportReport(): Promise<void> {

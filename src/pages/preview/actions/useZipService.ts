@@ -1,5 +1,4 @@
 import type { IsoMonth } from '../../../domain/calendar/IsoMonth';
-import type { MonthlyReport } from '../../../domain/report/MonthlyReport';
 import { useDialogs } from '../../../hooks/useDialogs';
 import { useLocalization } from '../../../hooks/useLocalization';
 import { useProgress, type RunningOperation } from '../../../hooks/useProgress';
@@ -24,19 +23,19 @@ function catchReceiptError(error: unknown): LocalizedError {
 }
 
 /**
- * Binds a service that writes the ZIP of `report` and tracks its progress. When a receipt blocks
+ * Binds a service that writes the ZIP of `month` and tracks its progress. When a receipt blocks
  * the service, a dialog gives the reason and leads to that receipt.
  */
 export function useZipService<Value>(
   service: ZipService<Value>,
-  report: MonthlyReport,
+  month: IsoMonth,
 ): [runService: () => Promise<ServiceResult<Value>>, runningOperation: RunningOperation | null] {
   const { t } = useLocalization();
   const { confirmAction } = useDialogs();
   const { runningOperation, trackProgress } = useProgress();
   const navigation = useAppNavigation();
   const writeZip = useService((context, options: ProgressOptions) =>
-    service(context, report.month, options).catch(catchReceiptError),
+    service(context, month, options).catch(catchReceiptError),
   );
 
   async function showReceiptError({ messageKey, values }: LocalizedError): Promise<void> {
@@ -63,7 +62,6 @@ export function useZipService<Value>(
     return { isSuccess: true, value: result.value };
   }
 
-  // An unconfirmed receipt fails the service at once, so a progress dialog would only flash.
-  const isBlocked = report.warnings.unconfirmedReceiptIds.length > 0;
-  return [runService, isBlocked && !runningOperation?.progress ? null : runningOperation];
+  // A blocked service fails before it reports progress, so its dialog never flashes.
+  return [runService, runningOperation?.progress ? runningOperation : null];
 }
