@@ -11,7 +11,6 @@ import { useLocalization } from '../../hooks/useLocalization';
 import { useService } from '../../hooks/useService';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { pickReceiptFiles, type ImportSource } from '../../services/receipts/pickReceiptFiles';
-import { PendingPhotoImport } from './PendingPhotoImport';
 import { useReceiptImport } from './useReceiptImport';
 
 interface ReceiptImporterProps {
@@ -69,7 +68,6 @@ export function ReceiptImporter({
         </DividedList>
       </Sheet>
       {importDialog}
-      <PendingPhotoImport />
     </>
   );
 }
