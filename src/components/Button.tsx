@@ -36,8 +36,10 @@ export function Button({
   hasSpinner,
   isIconOnly,
 }: ButtonProps): ReactNode {
-  const { colors } = useTheme();
-  const controlColor = useControlColor();
+  const { colors, colorScheme } = useTheme();
+  const surfaceControlColor = useControlColor();
+  // The dark card colour is too close to the action row's backdrop.
+  const controlColor = colorScheme === 'dark' ? colors.divider : surfaceControlColor;
   const isInRow = useContext(ButtonRowContext);
   const [handlePress, isPending] = useExclusiveCallback(onPress);
   const variantColors: Record<ButtonVariant, ToneColors> = {

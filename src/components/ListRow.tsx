@@ -38,7 +38,7 @@ export function ListRow({
 }: ListRowProps): ReactNode {
   const { colors } = useTheme();
   const content = (
-    <Row gap={12} style={styles.row}>
+    <Row gap={12} style={[styles.row, Boolean(subtitle) && styles.tallRow]}>
       {icon ? <IconTile icon={icon} tone={tone} /> : leading}
       <Column gap={1} isFlexible>
         <AppText variant="bodyStrong" tone={tone === 'danger' ? tone : undefined}>
@@ -69,5 +69,6 @@ export function ListRow({
 
 const styles = StyleSheet.create({
   row: { minHeight: 52, paddingVertical: 8 },
+  tallRow: { paddingVertical: 10 },
   value: { maxWidth: '36%' },
 });

@@ -25,5 +25,5 @@ export function LoadingState(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  container: { flexGrow: 1, justifyContent: 'center', paddingVertical: 48 },
+  container: { flexGrow: 1, justifyContent: 'center', minHeight: 400 },
 });

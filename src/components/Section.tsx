@@ -30,5 +30,5 @@ export function Section({ title, footnote, children }: SectionProps): ReactNode 
 
 const styles = StyleSheet.create({
   title: { marginTop: 4, marginHorizontal: 6 },
-  footnote: { marginHorizontal: 6 },
+  footnote: { marginHorizontal: 6, marginBottom: 8 },
 });

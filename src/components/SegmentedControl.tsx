@@ -24,7 +24,11 @@ export function SegmentedControl<Value extends string>({
 }: SegmentedControlProps<Value>): ReactNode {
   const styles = useStyles();
   return (
-    <View role="radiogroup" aria-label={label} style={styles.track}>
+    <View
+      role="radiogroup"
+      aria-label={label}
+      style={[styles.track, isDisabled && styles.disabled]}
+    >
       {options.map((option) => {
         const isSelected = option.value === value;
         return (
@@ -54,14 +58,14 @@ export function SegmentedControl<Value extends string>({
 }
 
 const useStyles = createStylesHook((colors) => ({
-  // The track is the text colour at 6%, so that it shows on a card and on the background.
   track: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     paddingHorizontal: 3,
     borderRadius: RADIUS.input,
-    backgroundColor: `${colors.text}10`,
+    backgroundColor: colors.divider,
   },
+  disabled: { opacity: 0.7 },
   touchTarget: { flexGrow: 1, minHeight: SIZE.touchTarget, paddingVertical: 3 },
   segment: {
     flexGrow: 1,

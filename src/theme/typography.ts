@@ -22,6 +22,7 @@ export const TEXT_STYLES = {
   display: createTextStyle('Inter_800ExtraBold', 36, 42, -1),
   headline: createTextStyle('Inter_700Bold', 30, 36, -0.9),
   title: createTextStyle('Inter_700Bold', 26, 32, -0.6),
+  pushedTitle: createTextStyle('Inter_700Bold', 22, 27, -0.5),
   figure: createTextStyle('Inter_800ExtraBold', 22, 28, -0.4),
   section: createTextStyle('Inter_700Bold', 18, 24, -0.3),
   button: createTextStyle('Inter_700Bold', 16, 20, -0.1),

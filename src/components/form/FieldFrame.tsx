@@ -1,9 +1,9 @@
-import type { ReactNode } from 'react';
+import { useContext, type ReactNode } from 'react';
 import { createStylesHook } from '../../theme/createStylesHook';
 import { RADIUS } from '../../theme/metrics';
 import { AppText } from '../AppText';
 import { Column, Row } from '../Stack';
-import { useControlColor } from '../SurfaceContext';
+import { SurfaceContext, useControlColor } from '../SurfaceContext';
 
 export interface FieldProps {
   label: string;
@@ -26,6 +26,7 @@ export function FieldFrame({
   children,
 }: FieldFrameProps): ReactNode {
   const styles = useStyles();
+  const isOnBackground = useContext(SurfaceContext) === 'background';
   const backgroundColor = useControlColor();
   return (
     <Row
@@ -33,6 +34,7 @@ export function FieldFrame({
       style={[
         styles.frame,
         { backgroundColor },
+        isOnBackground && styles.cardFrame,
         isFocused && styles.focused,
         error !== undefined && styles.invalid,
       ]}
@@ -57,6 +59,7 @@ const useStyles = createStylesHook((colors) => ({
     borderColor: 'transparent',
     borderRadius: RADIUS.input,
   },
+  cardFrame: { paddingHorizontal: 14.5, paddingVertical: 9, borderRadius: RADIUS.card },
   focused: { borderColor: colors.brand },
   invalid: { borderColor: colors.tones.danger.foreground },
 }));

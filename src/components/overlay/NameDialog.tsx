@@ -3,11 +3,10 @@ import type { ReactNode } from 'react';
 import { object } from 'yup';
 import type { NamePromptOptions } from '../../hooks/useDialogs';
 import { useLocalization } from '../../hooks/useLocalization';
-import { Button } from '../Button';
-import { ButtonRow } from '../ButtonRow';
 import { FormTextField } from '../form/FormTextField';
 import { createNameSchema } from '../form/inputSchemas';
 import { Dialog } from './Dialog';
+import { DialogActions } from './DialogActions';
 
 interface NameDialogProps extends NamePromptOptions {
   onClose: () => void;
@@ -47,10 +46,11 @@ export function NameDialog({
               autoFocus
               onSubmitEditing={submitForm}
             />
-            <ButtonRow>
-              <Button label={t('common.actions.cancel')} onPress={onClose} />
-              <Button label={t('common.actions.add')} variant="primary" onPress={submitForm} />
-            </ButtonRow>
+            <DialogActions
+              submitLabel={t('common.actions.add')}
+              onSubmit={submitForm}
+              onCancel={onClose}
+            />
           </>
         )}
       </Formik>

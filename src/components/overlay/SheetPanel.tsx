@@ -141,6 +141,9 @@ const useStyles = createStylesHook((colors) => ({
   background: {
     borderTopLeftRadius: 28,
     borderTopRightRadius: 28,
+    borderWidth: 1,
+    borderBottomWidth: 0,
+    borderColor: colors.divider,
     backgroundColor: colors.card,
     boxShadow: '0 -8px 28px rgba(20, 14, 8, 0.18)',
     pointerEvents: 'none',

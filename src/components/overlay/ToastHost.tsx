@@ -71,6 +71,8 @@ const useStyles = createStylesHook((colors) => ({
     maxWidth: '91%',
     paddingHorizontal: 16,
     borderRadius: RADIUS.button,
+    borderWidth: 1,
+    borderColor: colors.inverseHighlight,
     backgroundColor: colors.inverseSurface,
     boxShadow: FLOATING_SHADOW,
   },

@@ -28,7 +28,12 @@ export function LanguageGrid(): ReactNode {
             onPress={() => savePreferences({ language })}
             style={[styles.option, isSelected && styles.selectedOption]}
           >
-            <AppText variant="label" tone={isSelected ? 'primary' : undefined}>
+            <AppText
+              variant="label"
+              numberOfLines={1}
+              adjustsFontSizeToFit
+              tone={isSelected ? 'primary' : undefined}
+            >
               {LANGUAGE_NAMES[language]}
             </AppText>
           </Touchable>
@@ -42,7 +47,7 @@ const useStyles = createStylesHook((colors) => ({
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: 8, padding: 12 },
   option: {
     flexGrow: 1,
-    minWidth: '30%',
+    flexBasis: '30%',
     minHeight: 46,
     alignItems: 'center',
     justifyContent: 'center',

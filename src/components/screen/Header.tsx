@@ -1,5 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
+import { estimateTextWidth } from '../../theme/estimateTextWidth';
 import { COMPACT_MAX_FONT_SCALE } from '../../theme/typography';
 import { AppText } from '../AppText';
 import { Column, Row } from '../Stack';
@@ -12,17 +14,22 @@ export interface HeaderProps {
   children?: ReactNode;
 }
 
-/** A longer title uses the smaller variant, so that it fits a 360-point screen. */
-const MAX_LARGE_TITLE_LENGTH = 15;
+/** The gutters and the back button. */
+const FIXED_WIDTH = 80;
+const CONTROLS_WIDTH = 100;
 
 export function Header({ title, subtitle, leading, children }: HeaderProps): ReactNode {
+  const { width } = useSafeAreaFrame();
+  const variant = leading ? 'pushedTitle' : 'title';
+  const isFitting =
+    estimateTextWidth(title, variant) + FIXED_WIDTH + (children ? CONTROLS_WIDTH : 0) <= width;
   return (
     <Row style={styles.header}>
       {leading}
       <Column gap={0} isFlexible>
         <AppText
           role="heading"
-          variant={title.length > MAX_LARGE_TITLE_LENGTH ? 'section' : 'title'}
+          variant={isFitting ? variant : 'section'}
           numberOfLines={2}
           maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
         >

@@ -12,13 +12,14 @@ export function ListScreen<Item>({
     <ScreenFrame
       header={header}
       footer={footer}
-      renderContent={({ contentStyle }) => (
+      renderContent={({ contentStyle, onScroll }) => (
         <FlashList
           keyboardShouldPersistTaps="handled"
           keyboardDismissMode="on-drag"
           showsVerticalScrollIndicator={false}
           maintainVisibleContentPosition={{ disabled: true }}
           contentContainerStyle={contentStyle}
+          onScroll={onScroll}
           {...listProps}
         />
       )}

@@ -12,8 +12,9 @@ export function Screen({
   return (
     <ScreenFrame
       {...chromeProps}
-      renderContent={({ contentStyle, keyboardOffset }) => (
+      renderContent={({ contentStyle, keyboardOffset, onScroll }) => (
         <KeyboardAwareScrollView
+          onScroll={onScroll}
           bottomOffset={keyboardOffset}
           keyboardShouldPersistTaps="handled"
           keyboardDismissMode="interactive"

@@ -1,7 +1,7 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { LinearGradient } from 'expo-linear-gradient';
 import { useContext, useState, type ReactNode } from 'react';
-import { View, type ViewStyle } from 'react-native';
+import { View, type ScrollViewProps, type ViewStyle } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStylesHook } from '../../theme/createStylesHook';
@@ -22,6 +22,8 @@ interface ContentLayout {
   contentStyle: ViewStyle;
   /** The space to keep between a focused field and the keyboard. */
   keyboardOffset: number;
+  /** Shows a line under the header once content has scrolled beneath it. */
+  onScroll: ScrollViewProps['onScroll'];
 }
 
 interface ScreenFrameProps extends ScreenChromeProps {
@@ -44,6 +46,7 @@ export function ScreenFrame({ header, footer, renderContent }: ScreenFrameProps)
   const insets = useSafeAreaInsets();
   const bottomOffset = useBottomOffset();
   const hasTabBar = useContext(BottomTabBarHeightContext) !== undefined;
+  const [isScrolled, setIsScrolled] = useState(false);
   const [buttonRowHeight, setButtonRowHeight] = useState(SIZE.button);
 
   const paddingBottom = bottomOffset + (hasTabBar ? SIZE.tabBar + SPACING.gap : 0);
@@ -58,7 +61,12 @@ export function ScreenFrame({ header, footer, renderContent }: ScreenFrameProps)
     <View style={styles.screen}>
       <GradientBackground />
       <View style={[COLUMN_STYLE, { paddingTop: insets.top }]}>{header}</View>
-      {renderContent({ contentStyle, keyboardOffset })}
+      <View style={[styles.headerLine, isScrolled && styles.visibleHeaderLine]} />
+      {renderContent({
+        contentStyle,
+        keyboardOffset,
+        onScroll: (event) => setIsScrolled(event.nativeEvent.contentOffset.y > 0),
+      })}
       {Boolean(footer) && (
         <KeyboardStickyView
           enabled={!hasTabBar}
@@ -87,6 +95,8 @@ export function ScreenFrame({ header, footer, renderContent }: ScreenFrameProps)
 
 const useStyles = createStylesHook((colors) => ({
   screen: { flex: 1, overflow: 'hidden', backgroundColor: colors.background },
+  headerLine: { height: 1, marginTop: -1, opacity: 0.3 },
+  visibleHeaderLine: { backgroundColor: colors.outline },
   footer: { position: 'absolute', right: 0, bottom: 0, left: 0, pointerEvents: 'box-none' },
   fade: {
     position: 'absolute',

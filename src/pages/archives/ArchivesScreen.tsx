@@ -19,6 +19,15 @@ export function ArchivesScreen(): ReactNode {
   const count = archives?.length;
   return (
     <Screen
+      footer={
+        count === 0 && (
+          <Button
+            variant="primary"
+            label={t('archives.empty.action')}
+            onPress={() => navigation.popTo('Tabs', { screen: 'Preview' })}
+          />
+        )
+      }
       header={
         <BackHeader
           title={t('archives.title')}
@@ -32,13 +41,7 @@ export function ArchivesScreen(): ReactNode {
           icon={FolderOpen}
           title={t('archives.empty.title')}
           message={t('archives.empty.message')}
-        >
-          <Button
-            variant="primary"
-            label={t('archives.empty.action')}
-            onPress={() => navigation.popTo('Tabs', { screen: 'Preview' })}
-          />
-        </EmptyState>
+        />
       )}
       {groupArchivesByYear(archives ?? []).map((archiveYear) => (
         <ArchiveYearCard key={archiveYear.year} {...archiveYear} />

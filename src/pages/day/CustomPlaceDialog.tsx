@@ -1,14 +1,13 @@
 import { Formik } from 'formik';
 import type { ReactNode } from 'react';
 import { object } from 'yup';
-import { Button } from '../../components/Button';
-import { ButtonRow } from '../../components/ButtonRow';
 import { Chip } from '../../components/Chip';
 import { ChipGroup } from '../../components/ChipGroup';
 import { SwitchRow } from '../../components/SwitchRow';
 import { FormTextField } from '../../components/form/FormTextField';
 import { createNameSchema } from '../../components/form/inputSchemas';
 import { Dialog } from '../../components/overlay/Dialog';
+import { DialogActions } from '../../components/overlay/DialogActions';
 import type { Place } from '../../domain/catalog/Place';
 import { isSameName } from '../../domain/catalog/isSameName';
 import { matchesQuery } from '../../domain/input/matchesQuery';
@@ -77,10 +76,11 @@ export function CustomPlaceDialog({ onSelect, onClose }: CustomPlaceDialogProps)
               isOn={values.quick}
               onChange={(quick) => setFieldValue('quick', quick)}
             />
-            <ButtonRow>
-              <Button label={t('common.actions.cancel')} onPress={onClose} />
-              <Button label={t('common.actions.add')} variant="primary" onPress={submitForm} />
-            </ButtonRow>
+            <DialogActions
+              submitLabel={t('common.actions.add')}
+              onSubmit={submitForm}
+              onCancel={onClose}
+            />
           </>
         )}
       </Formik>

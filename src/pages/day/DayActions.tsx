@@ -1,9 +1,9 @@
 import Eraser from 'iconsax-react-nativejs/dist/cjs/Eraser';
 import TickCircle from 'iconsax-react-nativejs/dist/cjs/TickCircle';
 import type { ReactNode } from 'react';
-import { Keyboard, PixelRatio } from 'react-native';
-import { useSafeAreaFrame } from 'react-native-safe-area-context';
+import { Keyboard } from 'react-native';
 import { Button } from '../../components/Button';
+import { useIsActionRowTight } from '../../components/screen/useIsActionRowTight';
 import { useAppDispatch } from '../../hooks/useAppStore';
 import { useLocalization } from '../../hooks/useLocalization';
 import { useService } from '../../hooks/useService';
@@ -15,14 +15,9 @@ import { findEditError } from './dayEdit';
 import { useDayEdit } from './useDayEdit';
 import { useSaveDayEdit } from './useSaveDayEdit';
 
-const AVERAGE_CHARACTER_WIDTH = 9;
-/** The gutters, gaps, button padding and icon of the action row. */
-const FIXED_ROW_WIDTH = 172;
-
 export function DayActions(): ReactNode {
   const localization = useLocalization();
   const { t } = localization;
-  const { width } = useSafeAreaFrame();
   const dispatch = useAppDispatch();
   const { getEdit } = useDayEdit();
   const saveEdit = useSaveDayEdit();
@@ -34,8 +29,7 @@ export function DayActions(): ReactNode {
     save: t('common.actions.save'),
     check: t('day.markChecked'),
   };
-  const labelsWidth =
-    Object.values(labels).join('').length * AVERAGE_CHARACTER_WIDTH * PixelRatio.getFontScale();
+  const isCompact = useIsActionRowTight(Object.values(labels));
 
   async function saveDay(status: 'draft' | 'checked'): Promise<void> {
     Keyboard.dismiss();
@@ -64,7 +58,6 @@ export function DayActions(): ReactNode {
     );
   }
 
-  const isCompact = labelsWidth + FIXED_ROW_WIDTH > width;
   return (
     <>
       <Button
@@ -76,7 +69,7 @@ export function DayActions(): ReactNode {
       <Button label={labels.save} onPress={() => saveDay('draft')} />
       <Button
         label={labels.check}
-        icon={TickCircle}
+        icon={isCompact ? undefined : TickCircle}
         variant="primary"
         onPress={() => saveDay('checked')}
       />

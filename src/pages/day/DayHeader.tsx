@@ -1,4 +1,4 @@
-import Calendar1 from 'iconsax-react-nativejs/dist/cjs/Calendar1';
+import Sun1 from 'iconsax-react-nativejs/dist/cjs/Sun1';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Badge } from '../../components/Badge';
@@ -31,7 +31,7 @@ export function DayHeader({ hasBackButton, onChangeDate }: DayHeaderProps): Reac
     >
       {!hasBackButton && storedDay.date !== today && (
         <IconButton
-          icon={Calendar1}
+          icon={Sun1}
           tone="primary"
           label={t('day.goToToday')}
           onPress={() => onChangeDate(today)}

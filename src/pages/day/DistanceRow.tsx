@@ -31,6 +31,7 @@ export function DistanceRow(): ReactNode {
       gap={4}
       style={[
         styles.field,
+        isReadOnly && styles.readOnly,
         isFocused && !isReadOnly && styles.focused,
         error !== undefined && styles.invalid,
       ]}
@@ -67,6 +68,7 @@ const useStyles = createStylesHook((colors) => ({
     borderRadius: RADIUS.input,
     backgroundColor: colors.input,
   },
+  readOnly: { backgroundColor: 'transparent' },
   focused: { borderColor: colors.brand },
   invalid: { borderColor: colors.tones.danger.foreground },
   input: { width: 64, height: SIZE.touchTarget, textAlign: 'right' },

@@ -49,16 +49,18 @@ export function HoursCard({ otherDaysHours }: { otherDaysHours: number }): React
 
   return (
     <ListCard>
-      <HoursSummary categories={categories} otherDaysHours={otherDaysHours} />
+      <HoursSummary
+        categories={categories}
+        otherDaysHours={otherDaysHours}
+        onAddCategory={isReadOnly || categories.length === 0 ? undefined : promptForCategory}
+      />
       {categories.map((category) => (
         <CategoryRow key={category.id} category={category} />
       ))}
-      {!isReadOnly && (
+      {!isReadOnly && categories.length === 0 && (
         <TextButton
           icon={Add}
-          label={
-            categories.length > 0 ? t('day.newCategory.action') : t('day.newCategory.firstAction')
-          }
+          label={t('day.newCategory.firstAction')}
           onPress={promptForCategory}
         />
       )}

@@ -1,14 +1,17 @@
+import ElementPlus from 'iconsax-react-nativejs/dist/cjs/ElementPlus';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { AppText } from '../../components/AppText';
+import { IconButton } from '../../components/IconButton';
 import { Column, Row } from '../../components/Stack';
-import { TickedRing } from '../../components/TickedRing';
 import { FieldError } from '../../components/form/FieldError';
 import type { NamedCategory } from '../../domain/catalog/Category';
 import { sumHours } from '../../domain/day/DayEntry';
-import { getCategoryHours } from '../../domain/day/editDay';
 import { MAX_HOURS_PER_DAY } from '../../domain/limits';
 import { useLocalization } from '../../hooks/useLocalization';
+import { estimateTextWidth } from '../../theme/estimateTextWidth';
+import { HoursRing } from './HoursRing';
 import { LeaveKindControl } from './LeaveKindControl';
 import { useEditValue } from './useDayEdit';
 
@@ -16,54 +19,61 @@ interface HoursSummaryProps {
   categories: NamedCategory[];
   /** The saved hours of the week's other days. */
   otherDaysHours: number;
+  onAddCategory?: () => void;
 }
 
-/** The ring closes at this total. */
-const FULL_RING_HOURS = 8;
-const MAX_LARGE_TOTAL_LENGTH = 4;
+/** The gutters, card padding, ring and segment padding beside the three leave kind labels. */
+const FIXED_ROW_WIDTH = 232;
 
-export function HoursSummary({ categories, otherDaysHours }: HoursSummaryProps): ReactNode {
+export function HoursSummary({
+  categories,
+  otherDaysHours,
+  onAddCategory,
+}: HoursSummaryProps): ReactNode {
   const { t, formatHours } = useLocalization();
+  const { width } = useSafeAreaFrame();
   const entries = useEditValue(({ day }) => day.hours);
   const totalHours = sumHours(entries);
-  const totalText = formatHours(totalHours);
-  const isOverLimit = totalHours > MAX_HOURS_PER_DAY;
-  const segments = categories.map(({ id, color }) => ({
-    key: id,
-    color,
-    fraction: getCategoryHours(entries, id) / Math.max(totalHours, FULL_RING_HOURS),
-  }));
+  const labels =
+    t('common.leaveKind.none') + t('common.leaveKind.leave') + t('common.leaveKind.recovery');
+  const fitsBesideRing = estimateTextWidth(labels, 'captionStrong') + FIXED_ROW_WIDTH <= width;
 
   return (
-    <View style={styles.summary}>
+    <Column gap={6} style={styles.summary}>
       <Row gap={14}>
-        <TickedRing size={98} segments={segments}>
-          <AppText
-            aria-label={t('day.total', { hours: totalText })}
-            variant={totalText.length > MAX_LARGE_TOTAL_LENGTH ? 'button' : 'figure'}
-            tone={isOverLimit ? 'danger' : undefined}
-            allowFontScaling={false}
-          >
-            {totalText}
-          </AppText>
-        </TickedRing>
+        <HoursRing categories={categories} entries={entries} />
         <Column gap={8} isFlexible>
-          <View>
-            <AppText role="heading" variant="section">
-              {t('day.hours')}
-            </AppText>
-            <AppText variant="caption" tone="neutral">
-              {t('day.weekTotal', { hours: formatHours(otherDaysHours + totalHours) })}
-            </AppText>
-          </View>
-          <LeaveKindControl />
+          <Row gap={4}>
+            <Column gap={0} isFlexible>
+              <AppText role="heading" variant="section">
+                {t('day.hours')}
+              </AppText>
+              <AppText variant="caption" tone="neutral">
+                {t('day.weekTotal', { hours: formatHours(otherDaysHours + totalHours) })}
+              </AppText>
+            </Column>
+            {onAddCategory && (
+              <IconButton
+                icon={ElementPlus}
+                tone="primary"
+                label={t('day.newCategory.action')}
+                onPress={onAddCategory}
+              />
+            )}
+          </Row>
+          {fitsBesideRing && <LeaveKindControl />}
         </Column>
       </Row>
+      {!fitsBesideRing && <LeaveKindControl />}
       <FieldError
-        message={isOverLimit ? t('day.limits.hours', { max: MAX_HOURS_PER_DAY }) : undefined}
+        message={
+          totalHours > MAX_HOURS_PER_DAY
+            ? t('day.limits.hours', { max: MAX_HOURS_PER_DAY })
+            : undefined
+        }
       />
-    </View>
+    </Column>
   );
 }
 
-const styles = StyleSheet.create({ summary: { paddingTop: 10, paddingBottom: 10 } });
+const styles = StyleSheet.create({ summary: { paddingVertical: 10 } });

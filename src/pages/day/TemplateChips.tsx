@@ -2,12 +2,13 @@ import Add from 'iconsax-react-nativejs/dist/cjs/Add';
 import Copy from 'iconsax-react-nativejs/dist/cjs/Copy';
 import Flash from 'iconsax-react-nativejs/dist/cjs/Flash';
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
 import { Chip } from '../../components/Chip';
+import { ChipStrip } from '../../components/ChipStrip';
 import { listTemplates } from '../../domain/day/DayTemplate';
 import { copyDay } from '../../domain/day/editDay';
 import { useCatalog } from '../../hooks/useCatalog';
 import { useLocalization } from '../../hooks/useLocalization';
+import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { getQueryData } from '../../redux/getQueryData';
 import { useLastWorkingDayQuery } from '../../redux/queries/dayQueries';
 import { SPACING } from '../../theme/metrics';
@@ -17,6 +18,7 @@ import { useTemplateActions } from './useTemplateActions';
 /** The one-tap ways to fill in a day. */
 export function TemplateChips(): ReactNode {
   const { t } = useLocalization();
+  const navigation = useAppNavigation();
   const catalog = useCatalog();
   const { date } = useOpenDay().storedDay;
   const { overwriteDay } = useDayEdit();
@@ -26,15 +28,7 @@ export function TemplateChips(): ReactNode {
   const lastWorkingDay = getQueryData(useLastWorkingDayQuery(date, { skip: !isEmpty }));
 
   return (
-    <ScrollView
-      horizontal
-      role="group"
-      aria-label={t('day.templates')}
-      keyboardShouldPersistTaps="handled"
-      showsHorizontalScrollIndicator={false}
-      style={styles.scrollView}
-      contentContainerStyle={styles.content}
-    >
+    <ChipStrip label={t('day.templates')} parentPadding={SPACING.gutter}>
       {isEmpty && lastWorkingDay && (
         <Chip
           label={t('day.sameAsLastWorkingDay')}
@@ -54,17 +48,15 @@ export function TemplateChips(): ReactNode {
           />
         );
       })}
-      <Chip
-        label={t('day.newDayType.action')}
-        icon={Add}
-        isDisabled={isEmpty}
-        onPress={promptForDayType}
-      />
-    </ScrollView>
+      {isEmpty ? (
+        <Chip
+          label={t('catalog.dayType.add')}
+          icon={Add}
+          onPress={() => navigation.navigate('DayTypeEditor', {})}
+        />
+      ) : (
+        <Chip label={t('day.newDayType.action')} icon={Add} onPress={promptForDayType} />
+      )}
+    </ChipStrip>
   );
 }
-
-const styles = StyleSheet.create({
-  scrollView: { flexGrow: 0, marginHorizontal: -SPACING.gutter, marginVertical: -3 },
-  content: { gap: 8, paddingHorizontal: SPACING.gutter },
-});

@@ -1,3 +1,4 @@
+import AddCircle from 'iconsax-react-nativejs/dist/cjs/AddCircle';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { AppText } from '../../components/AppText';
@@ -52,7 +53,6 @@ export function DayCell({
 }: DayCellProps): ReactNode {
   const localization = useLocalization();
   const { colors } = useTheme();
-  const SelectedIcon = DAY_APPEARANCE.checked.icon;
   const { foreground, background } = isSelected
     ? { foreground: colors.onPrimary, background: colors.primary }
     : colors.tones[DAY_APPEARANCE[day.status].tone];
@@ -81,7 +81,7 @@ export function DayCell({
       </AppText>
       <Row gap={1} style={styles.details}>
         {isSelected ? (
-          <SelectedIcon size={14} variant="Bold" color={foreground} />
+          <AddCircle size={14} variant="Bold" color={foreground} />
         ) : (
           <DayDetails day={day} />
         )}
@@ -92,7 +92,7 @@ export function DayCell({
 
 const styles = StyleSheet.create({
   cell: {
-    minHeight: 52,
+    minHeight: 48,
     alignItems: 'center',
     justifyContent: 'center',
     borderWidth: 2,

@@ -9,6 +9,7 @@ import { IconButton } from '../../components/IconButton';
 import { Header } from '../../components/screen/Header';
 import { MonthSwitcher } from '../../components/screen/MonthSwitcher';
 import { Screen } from '../../components/screen/Screen';
+import { useIsActionRowTight } from '../../components/screen/useIsActionRowTight';
 import type { IsoDate } from '../../domain/calendar/IsoDate';
 import { getYear, listMonthDates } from '../../domain/calendar/IsoMonth';
 import { getDayEntry } from '../../domain/day/DayEntry';
@@ -32,6 +33,7 @@ export function MonthCalendar({ month, days: storedDays }: MonthDays): ReactNode
   const navigation = useAppNavigation();
   const isFocused = useIsFocused();
   const isArchived = useIsMonthArchived(month);
+  const isActionRowTight = useIsActionRowTight([t('month.selectDays'), t('month.fill.action')]);
   const usualWeek = useUsualWeek();
   const { mode, toggledDates, setMode, toggleDates } = useDaySelection();
 
@@ -59,9 +61,10 @@ export function MonthCalendar({ month, days: storedDays }: MonthDays): ReactNode
     }
   }
 
+  const monthName = capitalizeFirstLetter(formatMonth(month, 'long'));
   const header = (
     <Header
-      title={capitalizeFirstLetter(formatMonth(month, 'long'))}
+      title={monthName}
       subtitle={isSelecting ? t(`month.hint.${mode}`) : String(getYear(month))}
     >
       {isSelecting ? (
@@ -73,7 +76,12 @@ export function MonthCalendar({ month, days: storedDays }: MonthDays): ReactNode
   );
   const footer = (
     <>
-      <Button label={t('month.selectDays')} icon={TickSquare} onPress={() => setMode('select')} />
+      <Button
+        label={t('month.selectDays')}
+        icon={TickSquare}
+        isIconOnly={isActionRowTight}
+        onPress={() => setMode('select')}
+      />
       <Button label={t('month.fill.action')} icon={Magicpen} variant="accent" onPress={startFill} />
     </>
   );
@@ -91,6 +99,7 @@ export function MonthCalendar({ month, days: storedDays }: MonthDays): ReactNode
       <MonthTotals days={days} />
       {!isArchived && <MonthHints month={month} days={days} />}
       <MultiDaySheet
+        monthName={monthName}
         isOpen={isFocused && mode === 'select'}
         days={toggledDays}
         onClose={endSelection}

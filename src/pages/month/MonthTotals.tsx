@@ -10,6 +10,7 @@ import { sumHours, type DayEntry } from '../../domain/day/DayEntry';
 import { useLocalization } from '../../hooks/useLocalization';
 
 const COUNTED_STATUSES = ['checked', 'draft'] as const;
+const MAX_LARGE_VALUE_LENGTH = 6;
 
 export function MonthTotals({ days }: { days: DayEntry[] }): ReactNode {
   const { t, formatHours, formatNumber } = useLocalization();
@@ -27,7 +28,7 @@ export function MonthTotals({ days }: { days: DayEntry[] }): ReactNode {
     })),
   ];
   return (
-    <Row align="stretch" isWrapping>
+    <Row align="stretch">
       {totals.map(({ label, value, icon, tone }) => (
         <Card
           key={tone}
@@ -37,10 +38,15 @@ export function MonthTotals({ days }: { days: DayEntry[] }): ReactNode {
           style={styles.card}
         >
           <IconTile icon={icon} tone={tone} />
-          <AppText variant="figure" style={styles.value}>
+          <AppText
+            variant={value.length > MAX_LARGE_VALUE_LENGTH ? 'button' : 'figure'}
+            numberOfLines={1}
+            adjustsFontSizeToFit
+            style={styles.value}
+          >
             {value}
           </AppText>
-          <AppText variant="caption" tone="neutral">
+          <AppText variant="caption" tone="neutral" numberOfLines={1} adjustsFontSizeToFit>
             {label}
           </AppText>
         </Card>
@@ -50,6 +56,6 @@ export function MonthTotals({ days }: { days: DayEntry[] }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  card: { flexGrow: 1, minWidth: '27%', gap: 0, paddingHorizontal: 14, paddingVertical: 12 },
-  value: { marginTop: 6 },
+  card: { flex: 1, gap: 0, paddingLeft: 13, paddingRight: 4, paddingVertical: 10 },
+  value: { marginTop: 4, lineHeight: 28 },
 });

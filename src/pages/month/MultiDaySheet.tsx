@@ -1,10 +1,9 @@
-import Eraser from 'iconsax-react-nativejs/dist/cjs/Eraser';
 import { useState, type ReactNode } from 'react';
 import { Button } from '../../components/Button';
+import { Chip } from '../../components/Chip';
+import { ChipGroup } from '../../components/ChipGroup';
 import { DividedList } from '../../components/DividedList';
-import { RadioRow } from '../../components/RadioRow';
 import { TemplateRadioRow } from '../../components/day/TemplateRadioRow';
-import { DAY_APPEARANCE } from '../../components/day/dayAppearance';
 import type { DayEntry } from '../../domain/day/DayEntry';
 import { listTemplates } from '../../domain/day/DayTemplate';
 import type { DayAction } from '../../domain/day/applyDayAction';
@@ -19,26 +18,22 @@ import { formatDayRanges } from './formatDayRanges';
 
 interface MultiDaySheetProps {
   isOpen: boolean;
+  monthName: string;
   /** The selected days. */
   days: DayEntry[];
   onClose: () => void;
 }
 
-const BUILT_IN_ACTIONS = [
-  { kind: 'leave', ...DAY_APPEARANCE.leave },
-  { kind: 'recovery', ...DAY_APPEARANCE.recovery },
-  { kind: 'check', ...DAY_APPEARANCE.checked },
-  { kind: 'clear', icon: Eraser, tone: 'danger' },
-] as const;
+const BUILT_IN_ACTIONS = ['leave', 'recovery', 'check', 'clear'] as const;
 
-export function MultiDaySheet({ isOpen, days, onClose }: MultiDaySheetProps): ReactNode {
+export function MultiDaySheet({ isOpen, monthName, days, onClose }: MultiDaySheetProps): ReactNode {
   const { t } = useLocalization();
   const templates = listTemplates(useCatalog());
   const { confirmAction } = useDialogs();
   const applyAction = useService(applyActionToDays);
   const showUndoToast = useUndoToast();
   const [chosenAction, setChosenAction] = useState<DayAction>();
-  const action = chosenAction ?? templates[0] ?? BUILT_IN_ACTIONS[0];
+  const action: DayAction = chosenAction ?? templates[0] ?? { kind: 'leave' };
   const dates = days.map((day) => day.date);
   const count = dates.length;
 
@@ -72,7 +67,9 @@ export function MultiDaySheet({ isOpen, days, onClose }: MultiDaySheetProps): Re
       isOpen={isOpen}
       onClose={onClose}
       title={count > 0 ? t('month.multiDay.title', { count }) : t('month.multiDay.emptyTitle')}
-      subtitle={count > 0 ? formatDayRanges(dates) : t('month.multiDay.emptySubtitle')}
+      subtitle={
+        count > 0 ? `${monthName} · ${formatDayRanges(dates)}` : t('month.multiDay.emptySubtitle')
+      }
       footer={
         <Button
           label={count > 0 ? t('month.multiDay.applyTo', { count }) : t('month.multiDay.apply')}
@@ -82,6 +79,16 @@ export function MultiDaySheet({ isOpen, days, onClose }: MultiDaySheetProps): Re
         />
       }
     >
+      <ChipGroup label={t('month.multiDay.apply')}>
+        {BUILT_IN_ACTIONS.map((kind) => (
+          <Chip
+            key={kind}
+            label={t(`month.multiDay.${kind}`)}
+            isSelected={action.kind === kind}
+            onPress={() => setChosenAction({ kind })}
+          />
+        ))}
+      </ChipGroup>
       <DividedList>
         {templates.map((template) => (
           <TemplateRadioRow
@@ -89,16 +96,6 @@ export function MultiDaySheet({ isOpen, days, onClose }: MultiDaySheetProps): Re
             template={template}
             isSelected={'id' in action && action.id === template.id}
             onPress={() => setChosenAction(template)}
-          />
-        ))}
-        {BUILT_IN_ACTIONS.map(({ kind, icon, tone }) => (
-          <RadioRow
-            key={kind}
-            icon={icon}
-            tone={tone}
-            title={t(`month.multiDay.${kind}`)}
-            isSelected={action.kind === kind}
-            onPress={() => setChosenAction({ kind })}
           />
         ))}
       </DividedList>

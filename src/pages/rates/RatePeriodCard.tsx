@@ -16,6 +16,7 @@ import { useCatalog } from '../../hooks/useCatalog';
 import { useDialogs } from '../../hooks/useDialogs';
 import { useLocalization } from '../../hooks/useLocalization';
 import { useService } from '../../hooks/useService';
+import { describePercentages } from '../../i18n/describePercentages';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { deleteRatePeriod } from '../../services/rates/editRatePeriods';
 import { describeMonthRange } from './describeMonthRange';
@@ -28,16 +29,14 @@ interface RatePeriodCardProps {
 
 export function RatePeriodCard({ period, range }: RatePeriodCardProps): ReactNode {
   const localization = useLocalization();
-  const { t, formatAmount, formatPercentage, formatRate } = localization;
+  const { t, formatAmount, formatRate } = localization;
   const navigation = useAppNavigation();
   const { confirmAction } = useDialogs();
   const deletePeriod = useService(deleteRatePeriod);
   const isCurrent = isMonthInRange(useCurrentMonth(), range);
   const { startMonth, currency } = period;
   const title = describeMonthRange(range, localization);
-  const percentages = useCatalog().categories.flatMap(({ percentageField }) =>
-    percentageField ? [formatPercentage(period[percentageField])] : [],
-  );
+  const percentages = describePercentages(period, useCatalog().categories, localization);
   const mileageRates = period.mileageTiers.map((tier) => formatRate(tier.ratePerKm, currency));
 
   async function handleDelete(): Promise<void> {

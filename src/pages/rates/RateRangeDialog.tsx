@@ -1,10 +1,9 @@
 import { useState, type ReactNode } from 'react';
-import { Button } from '../../components/Button';
-import { ButtonRow } from '../../components/ButtonRow';
 import { Divider } from '../../components/Divider';
 import { RadioRow } from '../../components/RadioRow';
 import { Column } from '../../components/Stack';
 import { Dialog } from '../../components/overlay/Dialog';
+import { DialogActions } from '../../components/overlay/DialogActions';
 import type { MonthRange } from '../../domain/rates/MonthRange';
 import { useLocalization } from '../../hooks/useLocalization';
 import type { RateChangePlan } from '../../services/rates/planRateChanges';
@@ -50,10 +49,11 @@ export function RateRangeDialog({ plan, onResult }: RateRangeDialogProps): React
           <MonthStepper month={startMonth} range={plan.startMonthRange} onChange={setStartMonth} />
         )}
       </Column>
-      <ButtonRow>
-        <Button label={t('common.actions.cancel')} onPress={() => onResult(null)} />
-        <Button label={t('rates.change.apply')} variant="primary" onPress={() => onResult(range)} />
-      </ButtonRow>
+      <DialogActions
+        submitLabel={t('rates.change.apply')}
+        onSubmit={() => onResult(range)}
+        onCancel={() => onResult(null)}
+      />
     </Dialog>
   );
 }

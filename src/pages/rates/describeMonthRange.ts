@@ -13,7 +13,7 @@ export function describeMonthRange(
   }
   const start = formatMonth(startMonth, 'withYear');
   if (!end) {
-    return t('rates.range.from', { start });
+    return capitalizeFirstLetter(t('rates.range.from', { start }));
   }
   return capitalizeFirstLetter(start === end ? start : t('rates.range.between', { start, end }));
 }

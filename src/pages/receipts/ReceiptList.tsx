@@ -1,7 +1,7 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import ReceiptIcon from 'iconsax-react-nativejs/dist/cjs/Receipt1';
 import type { ReactNode, Ref } from 'react';
-import { ScrollView, StyleSheet, type ViewStyle } from 'react-native';
+import { ScrollView, StyleSheet, type ScrollViewProps, type ViewStyle } from 'react-native';
 import { CardSegment } from '../../components/CardSegment';
 import { EmptyState } from '../../components/EmptyState';
 import { Column } from '../../components/Stack';
@@ -18,6 +18,7 @@ interface ReceiptListProps extends MonthReceipts {
   listRef: Ref<FlashListRef<Receipt>>;
   banner: ReactNode;
   contentStyle: ViewStyle;
+  onScroll: ScrollViewProps['onScroll'];
 }
 
 export function ReceiptList({
@@ -26,6 +27,7 @@ export function ReceiptList({
   listRef,
   banner,
   contentStyle,
+  onScroll,
 }: ReceiptListProps): ReactNode {
   const { t } = useLocalization();
   const isArchived = useIsMonthArchived(month);
@@ -48,6 +50,7 @@ export function ReceiptList({
   return (
     <FlashList
       ref={listRef}
+      onScroll={onScroll}
       data={receipts}
       keyExtractor={(receipt) => receipt.id}
       contentContainerStyle={contentStyle}

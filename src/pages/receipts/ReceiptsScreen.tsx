@@ -10,6 +10,7 @@ import { PermissionBanner } from '../../components/PermissionBanner';
 import { Header } from '../../components/screen/Header';
 import { MonthSwitcher } from '../../components/screen/MonthSwitcher';
 import { ScreenFrame } from '../../components/screen/ScreenFrame';
+import { useIsActionRowTight } from '../../components/screen/useIsActionRowTight';
 import type { Receipt } from '../../domain/receipt/Receipt';
 import { useDeferredWhileHidden } from '../../hooks/useDeferredWhileHidden';
 import { useIsMonthArchived } from '../../hooks/useIsMonthArchived';
@@ -31,6 +32,10 @@ export function ReceiptsScreen(): ReactNode {
   const monthReceipts = useDeferredWhileHidden(getQueryData(useMonthReceiptsQuery(month)));
   const cameraPermission = usePermission('camera');
   const [isImportSheetOpen, setIsImportSheetOpen] = useState(false);
+  const isActionRowTight = useIsActionRowTight([
+    t('receipts.actions.import'),
+    t('receipts.actions.scan'),
+  ]);
   const listRef = useRef<FlashListRef<Receipt>>(null);
 
   useEffect(() => {
@@ -57,6 +62,7 @@ export function ReceiptsScreen(): ReactNode {
       <Button
         label={t('receipts.actions.import')}
         icon={GalleryImport}
+        isIconOnly={isActionRowTight}
         onPress={() => setIsImportSheetOpen(true)}
       />
       <Button
@@ -79,13 +85,14 @@ export function ReceiptsScreen(): ReactNode {
           </Header>
         }
         footer={!isArchived && actions}
-        renderContent={({ contentStyle }) =>
+        renderContent={({ contentStyle, onScroll }) =>
           monthReceipts ? (
             <ReceiptList
               {...monthReceipts}
               listRef={listRef}
               banner={isArchived ? <ArchivedMonthBanner month={month} /> : permissionBanner}
               contentStyle={contentStyle}
+              onScroll={onScroll}
             />
           ) : (
             <LoadingState />

@@ -1,6 +1,5 @@
 import type { ParseKeys } from 'i18next';
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Chip } from '../../components/Chip';
 import { ChipGroup } from '../../components/ChipGroup';
@@ -8,7 +7,6 @@ import { Column, Row } from '../../components/Stack';
 import { FieldError } from '../../components/form/FieldError';
 import type { NamedCategory } from '../../domain/catalog/Category';
 import { useLocalization } from '../../hooks/useLocalization';
-import { SPACING } from '../../theme/metrics';
 import { getCategoryIcon } from '../receipts/getCategoryIcon';
 import { SuggestionMark } from './SuggestionMark';
 import type { ReviewForm } from './useReviewForm';
@@ -29,13 +27,12 @@ function getSuggestionNoteKey({ receipt, values, isSuggested }: ReviewForm): Par
   return isMerchantLearned ? 'receipts.review.learnedBoth' : 'receipts.review.learnedCategory';
 }
 
-/** The stored category comes first, so that it is visible without scrolling. */
+/** A hidden category remains an option for the receipt that has it. */
 function listCategoryOptions({ receipt, claimRules, isReadOnly }: ReviewForm): NamedCategory[] {
-  const storedCategories = claimRules.categories.filter(({ id }) => id === receipt.categoryId);
-  const otherCategories = claimRules.categories.filter(
-    ({ id, kind, archived }) => kind === 'expense' && !archived && id !== receipt.categoryId,
+  return claimRules.categories.filter(
+    ({ id, kind, archived }) =>
+      id === receipt.categoryId || (kind === 'expense' && !archived && !isReadOnly),
   );
-  return isReadOnly ? storedCategories : [...storedCategories, ...otherCategories];
 }
 
 function CategoryChips({ form }: { form: ReviewForm }): ReactNode {
@@ -51,23 +48,7 @@ function CategoryChips({ form }: { form: ReviewForm }): ReactNode {
       onPress={() => form.changeValues({ categoryId: id })}
     />
   ));
-  // Without a suggestion the user has to choose, so every option is visible.
-  if (form.receipt.categoryId === null && !form.isRecognizing) {
-    return <ChipGroup label={label}>{chips}</ChipGroup>;
-  }
-  return (
-    <ScrollView
-      role="group"
-      aria-label={label}
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      keyboardShouldPersistTaps="handled"
-      style={styles.scrollView}
-      contentContainerStyle={styles.chips}
-    >
-      {chips}
-    </ScrollView>
-  );
+  return <ChipGroup label={label}>{chips}</ChipGroup>;
 }
 
 export function CategoryChoice({ form }: { form: ReviewForm }): ReactNode {
@@ -88,8 +69,3 @@ export function CategoryChoice({ form }: { form: ReviewForm }): ReactNode {
     </Column>
   );
 }
-
-const styles = StyleSheet.create({
-  scrollView: { marginHorizontal: -SPACING.cardPadding },
-  chips: { gap: 8, paddingHorizontal: SPACING.cardPadding },
-});

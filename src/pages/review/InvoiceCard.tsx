@@ -54,4 +54,4 @@ export function InvoiceCard({ form }: { form: ReviewForm }): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ halfField: { flexGrow: 1, flexBasis: 146, minWidth: 0 } });
+const styles = StyleSheet.create({ halfField: { flexGrow: 1, flexBasis: 136, minWidth: 0 } });

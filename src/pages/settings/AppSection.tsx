@@ -27,7 +27,7 @@ export function AppSection(): ReactNode {
           icon={Global}
           tone="leave"
           title={t('settings.languageAndCurrency.title')}
-          value={`${LANGUAGE_NAMES[language]}, ${getCurrencySymbol(locale, currency)}`}
+          subtitle={`${LANGUAGE_NAMES[language]}, ${getCurrencySymbol(locale, currency)}`}
           onPress={() => navigation.navigate('LanguageAndCurrency')}
         />
         <RemindersRow />

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Rect } from 'react-native-svg';
 import { AppText } from '../../components/AppText';
-import { Row } from '../../components/Stack';
+import { Column } from '../../components/Stack';
 import { Touchable } from '../../components/Touchable';
 import type { Appearance } from '../../domain/preferences/Preferences';
 import { useLocalization } from '../../hooks/useLocalization';
@@ -72,12 +72,13 @@ export function AppearanceOption({
           />
         ))}
       </View>
-      <Row gap={4} justify="center" isWrapping>
-        {isSelected && <TickCircle size={17} color={colors.brand} variant="Bold" />}
+      <Column gap={4} align="center">
+        {' '}
         <AppText variant="label" tone={isSelected ? 'primary' : undefined}>
           {t(`settings.appearance.${appearance}`)}
         </AppText>
-      </Row>
+        {isSelected && <TickCircle size={17} color={colors.brand} variant="Bold" />}
+      </Column>
     </Touchable>
   );
 }

@@ -55,7 +55,7 @@ export function ReimbursementSection(): ReactNode {
           icon={Personalcard}
           tone="success"
           title={t('settings.reportDetails.title')}
-          value={reportDetails.name || t('settings.notSet')}
+          subtitle={reportDetails.name || t('settings.notSet')}
           onPress={() => navigation.navigate('ReportDetails')}
         />
         <ListRow

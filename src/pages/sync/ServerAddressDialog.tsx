@@ -1,8 +1,7 @@
 import { Formik } from 'formik';
 import type { ReactNode } from 'react';
-import { Button } from '../../components/Button';
-import { ButtonRow } from '../../components/ButtonRow';
 import { Dialog } from '../../components/overlay/Dialog';
+import { DialogActions } from '../../components/overlay/DialogActions';
 import { useLocalization } from '../../hooks/useLocalization';
 import { ServerAddressField } from './ServerAddressField';
 import { usePairingSchema } from './usePairingSchema';
@@ -34,10 +33,11 @@ export function ServerAddressDialog({
         {({ submitForm }) => (
           <>
             <ServerAddressField autoFocus />
-            <ButtonRow>
-              <Button label={t('common.actions.cancel')} onPress={onClose} />
-              <Button label={t('common.actions.save')} variant="primary" onPress={submitForm} />
-            </ButtonRow>
+            <DialogActions
+              submitLabel={t('common.actions.save')}
+              onSubmit={submitForm}
+              onCancel={onClose}
+            />
           </>
         )}
       </Formik>

@@ -35,7 +35,7 @@ export function UsualWeekScreen({ navigation }: ScreenProps<'UsualWeek'>): React
           <Button
             label={t('month.usualWeek.createDayType')}
             variant="primary"
-            onPress={() => navigation.navigate('DayTypes')}
+            onPress={() => navigation.navigate('DayTypeEditor', {})}
           />
         }
       >

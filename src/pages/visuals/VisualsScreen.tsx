@@ -25,7 +25,7 @@ export function VisualsScreen({ route }: ScreenProps<'Visuals'>): ReactNode {
       header={
         <BackHeader
           title={t('visuals.title')}
-          subtitle={period === 'month' ? monthName : String(year)}
+          subtitle={period === 'month' ? monthName : undefined}
         >
           <SegmentedControl
             label={t('visuals.period.label')}

@@ -14,15 +14,16 @@ interface YearSwitcherProps {
 export function YearSwitcher({ year, onChange }: YearSwitcherProps): ReactNode {
   const { t } = useLocalization();
   return (
-    <Row justify="space-between">
+    <Row gap={6}>
+      <AppText role="heading" variant="figure" isTabular isFlexible>
+        {year}
+      </AppText>
       <IconButton
         icon={ArrowLeft2}
         label={t('visuals.year.previous')}
         onPress={() => onChange(year - 1)}
       />
-      <AppText role="heading" variant="section" isTabular>
-        {year}
-      </AppText>
+
       <IconButton
         icon={ArrowRight2}
         label={t('visuals.year.next')}

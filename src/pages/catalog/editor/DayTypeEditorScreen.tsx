@@ -1,4 +1,4 @@
-import Wallet2 from 'iconsax-react-nativejs/dist/cjs/Wallet2';
+import Coffee from 'iconsax-react-nativejs/dist/cjs/Coffee';
 import type { ReactNode } from 'react';
 import { object } from 'yup';
 import { AppText } from '../../../components/AppText';
@@ -70,7 +70,7 @@ export function DayTypeEditorScreen({ route }: ScreenProps<'DayTypeEditor'>): Re
           {values.leaveKind === 'none' && (
             <SwitchField
               name="allowance"
-              icon={Wallet2}
+              icon={Coffee}
               title={t('rates.reimbursement.allowance')}
               subtitle={t('catalog.dayType.allowanceHint')}
             />

@@ -7,6 +7,7 @@ import { ListRow } from '../../../components/ListRow';
 import { Section } from '../../../components/Section';
 import { BackHeader } from '../../../components/screen/BackHeader';
 import { Screen } from '../../../components/screen/Screen';
+import { useIsActionRowTight } from '../../../components/screen/useIsActionRowTight';
 import type { CatalogItemType } from '../../../domain/catalog/CatalogItemType';
 import { useLocalization } from '../../../hooks/useLocalization';
 import { CATALOG_ICONS } from '../catalogIcons';
@@ -31,6 +32,10 @@ export function CatalogListScreen({
   children,
 }: CatalogListScreenProps): ReactNode {
   const { t } = useLocalization();
+  const isActionRowTight = useIsActionRowTight([
+    t('catalog.reorder.action'),
+    t(`catalog.${type}.add`),
+  ]);
   const [isReordering, setIsReordering] = useState(false);
   const visibleItems = items.filter((item) => !item.archived);
   const description = t(`catalog.${type}.description`);
@@ -53,6 +58,7 @@ export function CatalogListScreen({
             <Button
               label={t('catalog.reorder.action')}
               icon={ArrowSwapVertical}
+              isIconOnly={isActionRowTight}
               onPress={() => setIsReordering(true)}
             />
           )}

@@ -1,19 +1,17 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { Card } from '../../../components/Card';
 import { Column, Row } from '../../../components/Stack';
 import { DAY_APPEARANCE } from '../../../components/day/dayAppearance';
 import type { DayCounts } from '../../../domain/report/MonthlyReport';
 import { useLocalization } from '../../../hooks/useLocalization';
-import { createStylesHook } from '../../../theme/createStylesHook';
 
 const STATUSES = ['checked', 'draft', 'empty'] as const;
 const LEAVE_KINDS = ['leave', 'recovery'] as const;
 
 export function DayCountsCard({ dayCounts }: { dayCounts: DayCounts }): ReactNode {
   const { t, formatNumber } = useLocalization();
-  const styles = useStyles();
 
   function renderCount(kind: keyof DayCounts, label: string): ReactNode {
     const count = formatNumber(dayCounts[kind]);
@@ -33,7 +31,6 @@ export function DayCountsCard({ dayCounts }: { dayCounts: DayCounts }): ReactNod
     <Card style={styles.card}>
       <Row gap={6} align="stretch" isWrapping>
         {STATUSES.map((status) => renderCount(status, t(`common.dayStatus.${status}`)))}
-        <View style={styles.divider} />
         {/* The two leave counts wrap together. */}
         <Row gap={6} style={styles.count}>
           {LEAVE_KINDS.map((kind) => renderCount(kind, t(`common.leaveKind.${kind}`)))}
@@ -43,8 +40,7 @@ export function DayCountsCard({ dayCounts }: { dayCounts: DayCounts }): ReactNod
   );
 }
 
-const useStyles = createStylesHook((colors) => ({
+const styles = StyleSheet.create({
   card: { paddingHorizontal: 12, paddingVertical: 13 },
   count: { flexGrow: 1, minWidth: 44, alignItems: 'center' },
-  divider: { width: 1, backgroundColor: colors.divider },
-}));
+});

@@ -71,7 +71,7 @@ export function TierCard({ tiers, index, currency, onRemove }: TierCardProps): R
           <FormNumberField
             name={`tiers.${index}.fixedAmount`}
             label={t('rates.tiers.fixedAmount')}
-            placeholder={t('settings.form.optional')}
+            placeholder={localization.formatPlainAmount(0)}
             unit={currencySymbol}
           />
         </View>

@@ -43,7 +43,7 @@ export function TierList({ tiers, currency }: TierListProps): ReactNode {
             subtitle={describeTierRate(tier, currency, localization)}
             trailing={
               isProgressive &&
-              tier.isCurrent && <Badge label={t('rates.tiers.current')} tone="primary" />
+              tier.isCurrent && <Badge label={t('rates.tiers.current')} tone="success" />
             }
           />
         ))}

@@ -35,7 +35,7 @@ function listTextColumns(localization: Localization): DayColumn[] {
       formatCell: ({ date, status }) => {
         const dayNumber = String(getDayOfMonth(date)).padStart(2, '0');
         const mark = status === 'draft' ? UNCHECKED_MARK : '';
-        return `${dayNumber} ${formatWeekday(getWeekday(date), 'short')}${mark}`;
+        return `${formatWeekday(getWeekday(date), 'short')} ${dayNumber}${mark}`;
       },
       total: t('export.pdf.total'),
     },
