@@ -236,3 +236,14 @@ describe('export', () => {
     expect(await screen.findByText(/storage is full/)).toBeOnTheScreen();
   });
 });
+
+it('shows a day that was saved while the tab was hidden', async () => {
+  await renderPreview({ dayEntry: [createDayEntryFixture({ date: '2027-03-18' })] });
+  await openTab('Today');
+  await enterText('Route and purpose', 'Open day');
+  await pressButton('Save');
+
+  await openTab('Preview');
+
+  expect(await screen.findByText('Open day')).toBeOnTheScreen();
+});

@@ -1,9 +1,9 @@
-import { useIsFocused } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { LoadingState } from '../../components/LoadingState';
 import { ListScreen } from '../../components/screen/ListScreen';
 import type { IsoMonth } from '../../domain/calendar/IsoMonth';
 import { useIsMonthArchived } from '../../hooks/useIsMonthArchived';
+import { useIsTabHidden } from '../../hooks/useIsTabHidden';
 import { getQueryData } from '../../redux/getQueryData';
 import { useReportPreviewQuery } from '../../redux/queries/reportQueries';
 import { EmptyReport, EmptyReportActions } from './EmptyReport';
@@ -26,8 +26,7 @@ const LIST_PROPS = {
 
 /** The report of `month`, live or archived. Preview and Archives differ only in `header`. */
 export function ReportScreen({ month, header }: ReportScreenProps): ReactNode {
-  // A write waits for the subscribed queries, so a hidden report reloads only when it is shown again.
-  const preview = getQueryData(useReportPreviewQuery(month, { skip: !useIsFocused() }));
+  const preview = getQueryData(useReportPreviewQuery(month, { skip: useIsTabHidden() }));
   // The previous month's report stays on screen until that of `month` has loaded.
   const isArchived = useIsMonthArchived(preview?.report.month ?? month);
   const items = preview ? listReportItems(preview.report) : [];

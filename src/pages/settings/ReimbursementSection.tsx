@@ -9,6 +9,7 @@ import { ListRow } from '../../components/ListRow';
 import { Section } from '../../components/Section';
 import { getYear } from '../../domain/calendar/IsoMonth';
 import { useAppSelector } from '../../hooks/useAppStore';
+import { useIsTabHidden } from '../../hooks/useIsTabHidden';
 import { useLocalization } from '../../hooks/useLocalization';
 import { useRatePeriod } from '../../hooks/useRatePeriod';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
@@ -24,7 +25,9 @@ export function ReimbursementSection(): ReactNode {
   const currentMonth = useCurrentMonth();
   const { ratePeriods, reportDetails } = useAppSelector(selectSettings);
   const { dailyAllowance, currency } = useRatePeriod(currentMonth);
-  const yearSummary = getQueryData(useYearSummaryQuery(getYear(currentMonth)));
+  const yearSummary = getQueryData(
+    useYearSummaryQuery(getYear(currentMonth), { skip: useIsTabHidden() }),
+  );
   const correctionRules = getQueryData(useCorrectionRulesQuery());
 
   return (

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useDeferredValue, type ReactNode } from 'react';
 import { Header } from '../../components/screen/Header';
 import { Screen } from '../../components/screen/Screen';
 import { useLocalization } from '../../hooks/useLocalization';
@@ -11,15 +11,21 @@ import { ReimbursementSection } from './ReimbursementSection';
 export function SettingsScreen(): ReactNode {
   const { t } = useLocalization();
   const isSyncEnabled = useIsSyncEnabled();
+  // The sections follow in a background render, so that the tab changes at once.
+  const showsSections = useDeferredValue(true, false);
   const subtitle = t(
     isSyncEnabled ? 'settings.home.storedAndSynced' : 'settings.home.storedLocally',
   );
   return (
     <Screen header={<Header title={t('common.tabs.Settings')} subtitle={subtitle} />}>
-      <ActivitySection />
-      <ReimbursementSection />
-      <AppSection />
-      <DataSection />
+      {showsSections && (
+        <>
+          <ActivitySection />
+          <ReimbursementSection />
+          <AppSection />
+          <DataSection />
+        </>
+      )}
     </Screen>
   );
 }
