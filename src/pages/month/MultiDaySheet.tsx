@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { Button } from '../../components/Button';
 import { Chip } from '../../components/Chip';
-import { ChipGroup } from '../../components/ChipGroup';
+import { ChipStrip } from '../../components/ChipStrip';
 import { DividedList } from '../../components/DividedList';
 import { TemplateRadioRow } from '../../components/day/TemplateRadioRow';
 import type { DayEntry } from '../../domain/day/DayEntry';
@@ -79,7 +79,7 @@ export function MultiDaySheet({ isOpen, monthName, days, onClose }: MultiDayShee
         />
       }
     >
-      <ChipGroup label={t('month.multiDay.apply')}>
+      <ChipStrip parentPadding={0} label={t('month.multiDay.apply')}>
         {BUILT_IN_ACTIONS.map((kind) => (
           <Chip
             key={kind}
@@ -88,7 +88,7 @@ export function MultiDaySheet({ isOpen, monthName, days, onClose }: MultiDayShee
             onPress={() => setChosenAction({ kind })}
           />
         ))}
-      </ChipGroup>
+      </ChipStrip>
       <DividedList>
         {templates.map((template) => (
           <TemplateRadioRow

@@ -3,10 +3,12 @@ import type { ReactNode } from 'react';
 import { AppText } from '../../components/AppText';
 import { Chip } from '../../components/Chip';
 import { ChipGroup } from '../../components/ChipGroup';
+import { ChipStrip } from '../../components/ChipStrip';
 import { Column, Row } from '../../components/Stack';
 import { FieldError } from '../../components/form/FieldError';
 import type { NamedCategory } from '../../domain/catalog/Category';
 import { useLocalization } from '../../hooks/useLocalization';
+import { SPACING } from '../../theme/metrics';
 import { getCategoryIcon } from '../receipts/getCategoryIcon';
 import { SuggestionMark } from './SuggestionMark';
 import type { ReviewForm } from './useReviewForm';
@@ -27,12 +29,13 @@ function getSuggestionNoteKey({ receipt, values, isSuggested }: ReviewForm): Par
   return isMerchantLearned ? 'receipts.review.learnedBoth' : 'receipts.review.learnedCategory';
 }
 
-/** A hidden category remains an option for the receipt that has it. */
+/** The stored category comes first, so that it is visible without scrolling. */
 function listCategoryOptions({ receipt, claimRules, isReadOnly }: ReviewForm): NamedCategory[] {
-  return claimRules.categories.filter(
-    ({ id, kind, archived }) =>
-      id === receipt.categoryId || (kind === 'expense' && !archived && !isReadOnly),
+  const storedCategories = claimRules.categories.filter(({ id }) => id === receipt.categoryId);
+  const otherCategories = claimRules.categories.filter(
+    ({ id, kind, archived }) => kind === 'expense' && !archived && id !== receipt.categoryId,
   );
+  return isReadOnly ? storedCategories : [...storedCategories, ...otherCategories];
 }
 
 function CategoryChips({ form }: { form: ReviewForm }): ReactNode {
@@ -48,14 +51,22 @@ function CategoryChips({ form }: { form: ReviewForm }): ReactNode {
       onPress={() => form.changeValues({ categoryId: id })}
     />
   ));
-  return <ChipGroup label={label}>{chips}</ChipGroup>;
+  // Without a suggestion the user has to choose, so every option is visible.
+  if (form.receipt.categoryId === null && !form.isRecognizing) {
+    return <ChipGroup label={label}>{chips}</ChipGroup>;
+  }
+  return (
+    <ChipStrip label={label} parentPadding={SPACING.cardPadding}>
+      {chips}
+    </ChipStrip>
+  );
 }
 
 export function CategoryChoice({ form }: { form: ReviewForm }): ReactNode {
   const { t } = useLocalization();
   const noteKey = getSuggestionNoteKey(form);
   return (
-    <Column gap={4}>
+    <Column gap={7}>
       <CategoryChips form={form} />
       <FieldError message={form.getError('categoryId')} />
       {noteKey && (

@@ -1,13 +1,16 @@
 import { useState, type ReactNode } from 'react';
 import { DateTimeDialog } from '../../components/form/DateTimeDialog';
 import { PickerField } from '../../components/form/PickerField';
-import { toIsoDate, toLocalDate } from '../../domain/calendar/IsoDate';
+import { toIsoDate, toLocalDate, type IsoDate } from '../../domain/calendar/IsoDate';
 import { getFirstDate, getMonth } from '../../domain/calendar/IsoMonth';
 import { useAppSelector } from '../../hooks/useAppStore';
 import { useLocalization } from '../../hooks/useLocalization';
 import { selectToday } from '../../redux/slices/calendarSlice';
 import { SuggestionMark } from './SuggestionMark';
 import type { ReviewForm } from './useReviewForm';
+
+/** A longer date would wrap in this half-width field. */
+const MAX_DATE_LENGTH = 11;
 
 export function ReceiptDateField({ form }: { form: ReviewForm }): ReactNode {
   const { t, formatDate } = useLocalization();
@@ -16,6 +19,11 @@ export function ReceiptDateField({ form }: { form: ReviewForm }): ReactNode {
   const { date } = form.values;
   const { month } = form.receipt;
   const defaultDate = getMonth(today) === month ? today : getFirstDate(month);
+
+  function formatFieldDate(value: IsoDate): string {
+    const text = formatDate(value, 'medium');
+    return text.length > MAX_DATE_LENGTH ? formatDate(value, 'numeric') : text;
+  }
 
   function handleResult(selectedDate: Date | null): void {
     setIsPickerOpen(false);
@@ -28,7 +36,7 @@ export function ReceiptDateField({ form }: { form: ReviewForm }): ReactNode {
     <>
       <PickerField
         label={t('receipts.review.date')}
-        text={date && formatDate(date, 'medium')}
+        text={date && formatFieldDate(date)}
         placeholder={t(
           form.isRecognizing ? 'receipts.status.pending' : 'receipts.review.datePlaceholder',
         )}

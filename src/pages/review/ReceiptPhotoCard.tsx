@@ -53,7 +53,7 @@ export function ReceiptPhotoCard({ form, source }: ReceiptPhotoCardProps): React
 
 const useStyles = createStylesHook((colors) => ({
   card: {
-    minHeight: 150,
+    minHeight: 170,
     flexGrow: 1,
     overflow: 'hidden',
     borderRadius: RADIUS.card,
