@@ -1,12 +1,12 @@
-import { bg } from './locales/bg';
-import { de } from './locales/de';
-import { en } from './locales/en';
-import { es } from './locales/es';
-import { fr } from './locales/fr';
-import { pt } from './locales/pt';
-import { ro } from './locales/ro';
-import { ru } from './locales/ru';
-import { uk } from './locales/uk';
+import bg from './locales/bg.json';
+import de from './locales/de.json';
+import en from './locales/en.json';
+import es from './locales/es.json';
+import fr from './locales/fr.json';
+import pt from './locales/pt.json';
+import ro from './locales/ro.json';
+import ru from './locales/ru.json';
+import uk from './locales/uk.json';
 
 export const RESOURCES = {
   bg: { translation: bg },

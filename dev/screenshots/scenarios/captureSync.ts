@@ -7,13 +7,13 @@ async function captureJoin(app: AppDriver): Promise<void> {
   const { page, t } = app;
   await app.tapControl(t('onboarding.returning.join'));
   await app.captureScreen('join');
-  await app.tapControl(t('syncScreens.join.scan'));
+  await app.tapControl(t('sync.join.scan'));
   await app.captureScreen('join-scanner');
   await app.closeScreen();
 
   await denyPermission(page, 'camera');
   await app.tapControl(t('onboarding.returning.join'));
-  await app.tapControl(t('syncScreens.join.action'));
+  await app.tapControl(t('sync.join.action'));
   await app.captureScreen('join-invalid');
   await app.closeScreen();
 }
@@ -22,7 +22,7 @@ async function captureOfflineStates(app: AppDriver): Promise<void> {
   const { page, t } = app;
   const serverUrlPattern = `${toLoopbackUrl(getStaticPreviewPorts().sync)}/**`;
   await page.route(serverUrlPattern, (route) => route.abort());
-  await app.tapControl(t('syncScreens.syncNow'));
+  await app.tapControl(t('sync.syncNow'));
   await app.captureScreen('paused');
   await app.closeScreen();
 
@@ -36,31 +36,31 @@ async function captureOfflineStates(app: AppDriver): Promise<void> {
   await app.captureOverlay('erase-failed-dialog');
   await app.closeScreen();
 
-  await app.tapControl(t('syncScreens.title'));
+  await app.tapControl(t('sync.title'));
   // A route that is never resolved leaves its request pending.
   await page.route(serverUrlPattern, () => undefined);
-  await app.tapControl(t('syncScreens.syncNow'));
-  await app.waitForText(t('syncScreens.state.syncing'));
+  await app.tapControl(t('sync.syncNow'));
+  await app.waitForText(t('sync.state.syncing'));
   await app.captureViewport('syncing');
 }
 
 export async function captureSync(app: AppDriver): Promise<void> {
   const { page, t } = app;
   await openApp(page, 'onboarded');
-  await app.openSetting(t('syncScreens.title'));
-  await app.tapControl(t('syncScreens.serverAddress'));
-  await app.fillField(t('syncScreens.serverAddress'), 'my server');
+  await app.openSetting(t('sync.title'));
+  await app.tapControl(t('sync.serverAddress'));
+  await app.fillField(t('sync.serverAddress'), 'my server');
   await app.captureOverlay('address-dialog-invalid');
   await app.captureScreen('off');
   await captureJoin(app);
 
-  await app.tapControl(t('syncScreens.toggle'));
-  await app.waitForText(t('syncScreens.state.upToDate'));
+  await app.tapControl(t('sync.toggle'));
+  await app.waitForText(t('sync.state.upToDate'));
   await app.captureScreen('up-to-date');
-  await app.tapControl(t('syncScreens.addDevice.title'));
+  await app.tapControl(t('sync.addDevice.title'));
   await app.captureScreen('add-device');
   await app.closeScreen();
-  await app.tapControl(t('syncScreens.erase.action'));
+  await app.tapControl(t('sync.erase.action'));
   await app.captureOverlay('erase-dialog');
   await captureOfflineStates(app);
 }

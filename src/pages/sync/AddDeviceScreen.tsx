@@ -24,11 +24,11 @@ export function AddDeviceScreen(): ReactNode {
   const { t } = useLocalization();
   const showToast = useToast();
   const details = getQueryData(usePairingDetailsQuery());
-  const header = <BackHeader title={t('syncScreens.addDevice.title')} />;
+  const header = <BackHeader title={t('sync.addDevice.title')} />;
 
   async function copyCode(recoveryCode: string): Promise<void> {
     await setStringAsync(recoveryCode);
-    showToast({ kind: 'success', message: t('syncScreens.addDevice.copied') });
+    showToast({ kind: 'success', message: t('sync.addDevice.copied') });
   }
 
   if (!details) {
@@ -38,7 +38,7 @@ export function AddDeviceScreen(): ReactNode {
           <EmptyState
             icon={Key}
             tone="warning"
-            title={t('syncScreens.state.paused')}
+            title={t('sync.state.paused')}
             message={t('sync.reasons.keyMissing')}
           />
         ) : (
@@ -52,7 +52,7 @@ export function AddDeviceScreen(): ReactNode {
       header={header}
       footer={
         <Button
-          label={t('syncScreens.addDevice.copy')}
+          label={t('sync.addDevice.copy')}
           icon={Copy}
           onPress={() => copyCode(details.recoveryCode)}
         />
@@ -62,16 +62,16 @@ export function AddDeviceScreen(): ReactNode {
         <View
           accessible
           role="img"
-          aria-label={t('syncScreens.addDevice.qrCode')}
+          aria-label={t('sync.addDevice.qrCode')}
           style={styles.qrCode}
         >
           <QRCode value={formatPairingPayload(details)} size={204} color={PALETTES.light.text} />
         </View>
         <AppText tone="neutral" align="center">
-          {t('syncScreens.addDevice.instructions')}
+          {t('sync.addDevice.instructions')}
         </AppText>
       </Card>
-      <Section title={t('syncScreens.recoveryCode')} footnote={t('syncScreens.addDevice.footnote')}>
+      <Section title={t('sync.recoveryCode')} footnote={t('sync.addDevice.footnote')}>
         <Card>
           <AppText selectable variant="section" align="center" isTabular style={styles.code}>
             {details.recoveryCode.replaceAll('-', '  ')}

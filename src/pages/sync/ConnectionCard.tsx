@@ -44,15 +44,15 @@ export function ConnectionCard({ settings }: { settings: SyncSettings }): ReactN
         <SwitchRow
           icon={CloudChange}
           tone="recovery"
-          title={t('syncScreens.toggle')}
+          title={t('sync.toggle')}
           isOn={settings.isEnabled}
           onChange={handleToggle}
         />
         <ListRow
           icon={Driver}
           tone="recovery"
-          title={t('syncScreens.serverAddress')}
-          subtitle={settings.serverUrl || t('syncScreens.noAddress')}
+          title={t('sync.serverAddress')}
+          subtitle={settings.serverUrl || t('sync.noAddress')}
           onPress={() => setDialogPurpose('change')}
         />
       </ListCard>

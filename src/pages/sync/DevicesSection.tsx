@@ -11,14 +11,14 @@ export function DevicesSection({ isEnabled }: { isEnabled: boolean }): ReactNode
   const { t } = useLocalization();
   const navigation = useAppNavigation();
   return (
-    <Section title={t('syncScreens.devices')}>
+    <Section title={t('sync.devices')}>
       <ListCard>
         {isEnabled && (
           <ListRow
             icon={Devices}
             tone="leave"
-            title={t('syncScreens.addDevice.title')}
-            subtitle={t('syncScreens.addDevice.hint')}
+            title={t('sync.addDevice.title')}
+            subtitle={t('sync.addDevice.hint')}
             onPress={() => navigation.navigate('AddDevice')}
           />
         )}

@@ -19,13 +19,13 @@ export function EraseServerCopyCard({ onErased }: { onErased: () => void }): Rea
 
   async function handleErase(): Promise<void> {
     const isConfirmed = await confirmAction({
-      title: t('syncScreens.erase.title'),
-      message: t('syncScreens.erase.message'),
-      confirmLabel: t('syncScreens.erase.confirm'),
+      title: t('sync.erase.title'),
+      message: t('sync.erase.message'),
+      confirmLabel: t('sync.erase.confirm'),
       isDestructive: true,
     });
     if (isConfirmed && (await trackProgress(eraseCopy)).isSuccess) {
-      showToast({ kind: 'success', message: t('syncScreens.erase.done') });
+      showToast({ kind: 'success', message: t('sync.erase.done') });
       onErased();
     }
   }
@@ -36,12 +36,12 @@ export function EraseServerCopyCard({ onErased }: { onErased: () => void }): Rea
         <ListRow
           icon={Trash}
           tone="danger"
-          title={t('syncScreens.erase.action')}
+          title={t('sync.erase.action')}
           onPress={handleErase}
         />
       </ListCard>
       {runningOperation && (
-        <ProgressDialog title={t('syncScreens.erase.progress')} {...runningOperation} />
+        <ProgressDialog title={t('sync.erase.progress')} {...runningOperation} />
       )}
     </>
   );

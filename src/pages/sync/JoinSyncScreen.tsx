@@ -44,7 +44,7 @@ export function JoinSyncScreen({ navigation }: ScreenProps<'JoinSync'>): ReactNo
       return;
     }
     allowRemoval();
-    showToast({ kind: 'success', message: t('syncScreens.join.done') });
+    showToast({ kind: 'success', message: t('sync.join.done') });
     if (isOnboarded) {
       navigation.goBack();
     } else {
@@ -66,7 +66,7 @@ export function JoinSyncScreen({ navigation }: ScreenProps<'JoinSync'>): ReactNo
         header={<BackHeader title={t('onboarding.returning.join')} />}
         footer={
           <Button
-            label={t('syncScreens.join.action')}
+            label={t('sync.join.action')}
             variant="primary"
             hasSpinner
             isDisabled={form.isSubmitting}
@@ -76,14 +76,14 @@ export function JoinSyncScreen({ navigation }: ScreenProps<'JoinSync'>): ReactNo
       >
         <PairingScanner onScan={handleScan} />
         <Section
-          title={t('syncScreens.join.typeCode')}
-          footnote={isOnboarded ? t('syncScreens.join.mergeNote') : undefined}
+          title={t('sync.join.typeCode')}
+          footnote={isOnboarded ? t('sync.join.mergeNote') : undefined}
         >
           <Card>
             <ServerAddressField />
             <FormTextField
               name="recoveryCode"
-              label={t('syncScreens.recoveryCode')}
+              label={t('sync.recoveryCode')}
               multiline
               numberOfLines={3}
               enterKeyHint="done"

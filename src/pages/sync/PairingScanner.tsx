@@ -40,7 +40,7 @@ export function PairingScanner({
   function handleQrCode(text: string): void {
     const details = parsePairingPayload(text);
     if (!details) {
-      setError(t('syncScreens.join.wrongQrCode'));
+      setError(t('sync.join.wrongQrCode'));
     } else if (!hasScanned.current) {
       hasScanned.current = true;
       stopScanning();
@@ -50,24 +50,24 @@ export function PairingScanner({
 
   return (
     <Card>
-      <AppText tone="neutral">{t('syncScreens.join.instructions')}</AppText>
+      <AppText tone="neutral">{t('sync.join.instructions')}</AppText>
       {status === 'denied' && (
         <PermissionBanner
           icon={CameraSlash}
-          title={t('syncScreens.join.cameraDenied')}
-          message={t('syncScreens.join.typeInstead')}
+          title={t('sync.join.cameraDenied')}
+          message={t('sync.join.typeInstead')}
         />
       )}
       {isScanning ? (
         <View style={styles.preview}>
           <Preview
             onQrCode={handleQrCode}
-            onMountError={() => stopScanning(t('syncScreens.join.cameraFailed'))}
+            onMountError={() => stopScanning(t('sync.join.cameraFailed'))}
           />
         </View>
       ) : (
         <Button
-          label={t('syncScreens.join.scan')}
+          label={t('sync.join.scan')}
           icon={ScanBarcode}
           variant="accent"
           onPress={startScanning}

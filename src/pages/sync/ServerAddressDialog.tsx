@@ -21,8 +21,8 @@ export function ServerAddressDialog({
   const schema = usePairingSchema().pick(['serverUrl']);
   return (
     <Dialog
-      title={t('syncScreens.serverTitle')}
-      message={t('syncScreens.serverMessage')}
+      title={t('sync.serverTitle')}
+      message={t('sync.serverMessage')}
       onClose={onClose}
     >
       <Formik

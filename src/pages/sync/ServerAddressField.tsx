@@ -9,7 +9,7 @@ export function ServerAddressField({ autoFocus }: { autoFocus?: boolean }): Reac
   return (
     <FormTextField
       name="serverUrl"
-      label={t('syncScreens.serverAddress')}
+      label={t('sync.serverAddress')}
       placeholder={EXAMPLE_ADDRESS}
       inputMode="url"
       autoCapitalize="none"

@@ -13,8 +13,8 @@ export function SyncRow(): ReactNode {
     <ListRow
       icon={CloudChange}
       tone={state === 'paused' ? 'warning' : 'recovery'}
-      title={t('syncScreens.title')}
-      value={t(`syncScreens.state.${state}`)}
+      title={t('sync.title')}
+      value={t(`sync.state.${state}`)}
       onPress={() => navigation.navigate('Sync')}
     />
   );

@@ -19,7 +19,7 @@ export function SyncScreen(): ReactNode {
   const settings = getQueryData(query);
   const syncButton = (
     <Button
-      label={t('syncScreens.syncNow')}
+      label={t('sync.syncNow')}
       icon={Refresh}
       variant="primary"
       hasSpinner
@@ -28,7 +28,7 @@ export function SyncScreen(): ReactNode {
   );
   return (
     <Screen
-      header={<BackHeader title={t('syncScreens.title')} />}
+      header={<BackHeader title={t('sync.title')} />}
       footer={settings?.isEnabled && syncButton}
     >
       <SyncStatusCard />

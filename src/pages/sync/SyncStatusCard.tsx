@@ -27,13 +27,13 @@ const STATE_APPEARANCE = {
 function describeStatus(status: SyncStatus, { t, formatDate, formatTime }: Localization): string {
   switch (status.state) {
     case 'off':
-      return t('syncScreens.introduction');
+      return t('sync.introduction');
     case 'syncing':
       return status.progress
-        ? t(`syncScreens.progress.${status.progress.step}`, { ...status.progress })
-        : t('syncScreens.progress.checking');
+        ? t(`sync.progress.${status.progress.step}`, { ...status.progress })
+        : t('sync.progress.checking');
     case 'upToDate':
-      return t('syncScreens.lastSync', {
+      return t('sync.lastSync', {
         date: formatDate(toIsoDate(status.lastSyncAt), 'short'),
         time: formatTime(status.lastSyncAt),
       });
@@ -56,15 +56,15 @@ export function SyncStatusCard(): ReactNode {
         <Column gap={4}>
           <AppText variant="section" align="center">
             {status.state === 'off'
-              ? t('syncScreens.offTitle')
-              : t(`syncScreens.state.${status.state}`)}
+              ? t('sync.offTitle')
+              : t(`sync.state.${status.state}`)}
           </AppText>
           <AppText tone="neutral" align="center">
             {describeStatus(status, localization)}
           </AppText>
           {status.state === 'paused' && (
             <AppText variant="captionStrong" tone="success" align="center">
-              {t('syncScreens.dataIsKept')}
+              {t('sync.dataIsKept')}
             </AppText>
           )}
         </Column>
@@ -74,7 +74,7 @@ export function SyncStatusCard(): ReactNode {
       )}
       {needsNewKey && (
         <Button
-          label={t('syncScreens.startNewCopy')}
+          label={t('sync.startNewCopy')}
           variant="accent"
           onPress={() => restartSync()}
         />
