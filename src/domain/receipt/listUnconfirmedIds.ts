@@ -1,5 +1,5 @@
 import type { CurrencyCode } from '../money/Cents';
-import { isReceiptConfirmed } from '../report/isReceiptConfirmed';
+import { isReceiptConfirmed } from './isReceiptConfirmed';
 import type { Receipt } from './Receipt';
 
 /** Returns the ids in import order, so that recognition stays ahead of the user's review. */

@@ -7,7 +7,7 @@ import { getRatePeriod } from '../rates/RatePeriod';
 import type { Receipt } from '../receipt/Receipt';
 import { sumNumbers } from '../sumNumbers';
 import type { ActivityTotals, MonthSummary, YearSummary } from './YearSummary';
-import { isReceiptConfirmed } from './isReceiptConfirmed';
+import { isReceiptConfirmed } from '../receipt/isReceiptConfirmed';
 
 const DECEMBER = 12;
 

@@ -5,7 +5,7 @@ import type { CurrencyCode } from '../money/Cents';
 import type { Receipt, ReceiptStatus } from '../receipt/Receipt';
 import { compareReceipts } from '../receipt/compareReceipts';
 import type { ReportDay, ReportReceipt } from './MonthlyReport';
-import { isReceiptConfirmed } from './isReceiptConfirmed';
+import { isReceiptConfirmed } from '../receipt/isReceiptConfirmed';
 
 /** Returns a line for every calendar day of `month`. */
 export function buildDayLines(

@@ -7,7 +7,7 @@ import { CancellationError, type ProgressOptions } from '../../services/Progress
 import type { ServiceContext } from '../../services/ServiceContext';
 import { inspectBackup, type BackupSummary } from '../../services/backup/inspectBackup';
 import { pickBackupFile } from '../../services/backup/pickBackupFile';
-import { discardFile } from '../../services/export/discardFile';
+import { discardFile } from '../../services/files/discardFile';
 import { toLocalizedError } from '../../services/toLocalizedError';
 
 type Selection =

@@ -8,7 +8,7 @@ import { getYear } from '../../domain/calendar/IsoMonth';
 import { findById } from '../../domain/catalog/Catalog';
 import type { Receipt } from '../../domain/receipt/Receipt';
 import { suggestClaimedAmount } from '../../domain/receipt/claimedAmount';
-import { isReceiptConfirmed } from '../../domain/report/isReceiptConfirmed';
+import { isReceiptConfirmed } from '../../domain/receipt/isReceiptConfirmed';
 import { useLocalization } from '../../hooks/useLocalization';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { ReceiptThumbnail } from './ReceiptThumbnail';

@@ -7,7 +7,7 @@ import { Touchable } from '../../components/Touchable';
 import type { CurrencyCode } from '../../domain/money/Cents';
 import type { Receipt } from '../../domain/receipt/Receipt';
 import { listUnconfirmedIds } from '../../domain/receipt/listUnconfirmedIds';
-import { isReceiptConfirmed } from '../../domain/report/isReceiptConfirmed';
+import { isReceiptConfirmed } from '../../domain/receipt/isReceiptConfirmed';
 import { sumNumbers } from '../../domain/sumNumbers';
 import { useLocalization } from '../../hooks/useLocalization';
 import { useAppNavigation } from '../../navigation/useAppNavigation';

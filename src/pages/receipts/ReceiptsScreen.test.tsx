@@ -75,7 +75,7 @@ describe('importing', () => {
 
   it('acceptance 12: shows the settings banner without camera access, and still imports', async () => {
     const context = await renderReceiptsTab();
-    context.adapters.permissions.setPromptAnswer('camera', 'denied');
+    context.adapters.permissions.setPromptResponse('camera', 'denied');
 
     await pressButton('Scan');
     await pressButton(/Camera access is off/);

@@ -43,7 +43,7 @@ it('rewrites the reminders when the language changes', async () => {
 
 it('shows the settings banner when notifications are denied', async () => {
   const { adapters } = await renderApp();
-  adapters.permissions.setPromptAnswer('notifications', 'denied');
+  adapters.permissions.setPromptResponse('notifications', 'denied');
 
   await enableDailyReminder();
 

@@ -2,7 +2,7 @@ import isDeepEqual from 'fast-deep-equal';
 import { useState } from 'react';
 import type { ConfirmedFields } from '../../domain/receipt/ConfirmedFields';
 import type { Receipt } from '../../domain/receipt/Receipt';
-import { isReceiptConfirmed } from '../../domain/report/isReceiptConfirmed';
+import { isReceiptConfirmed } from '../../domain/receipt/isReceiptConfirmed';
 import { useIsMonthArchived } from '../../hooks/useIsMonthArchived';
 import { useLocalization } from '../../hooks/useLocalization';
 import { useToast } from '../../hooks/useToast';

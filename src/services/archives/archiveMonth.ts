@@ -7,7 +7,7 @@ import { saveRecord } from '../../infrastructure/database/writeRecords';
 import { LocalizedError } from '../LocalizedError';
 import { throwIfCancelled, type ProgressOptions } from '../Progress';
 import type { ServiceContext } from '../ServiceContext';
-import { discardFile } from '../export/discardFile';
+import { discardFile } from '../files/discardFile';
 import { writeReportZip } from '../export/writeReportZip';
 import { loadLocalization } from '../preferences/preferences';
 import { readLiveReport } from '../report/readLiveReport';

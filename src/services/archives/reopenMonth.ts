@@ -2,7 +2,7 @@ import type { IsoMonth } from '../../domain/calendar/IsoMonth';
 import { findClosedArchive } from '../../infrastructure/database/repositories/archiveRepository';
 import { saveRecord } from '../../infrastructure/database/writeRecords';
 import type { ServiceContext } from '../ServiceContext';
-import { discardFile } from '../export/discardFile';
+import { discardFile } from '../files/discardFile';
 
 /** Makes `month` editable and deletes its snapshot and ZIP. It does nothing for an open month. */
 export async function reopenMonth(

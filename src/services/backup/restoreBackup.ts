@@ -2,7 +2,7 @@ import { updateDeviceSetting } from '../../infrastructure/database/deviceSetting
 import { removeUploadedPath } from '../../infrastructure/database/repositories/syncRepository';
 import type { ProgressOptions } from '../Progress';
 import type { ServiceContext } from '../ServiceContext';
-import { discardFile } from '../export/discardFile';
+import { discardFile } from '../files/discardFile';
 import { createFileAtomically } from '../files/createFileAtomically';
 import { deleteOrphanedFiles } from '../files/deleteOrphanedFiles';
 import { readStoredFileSizes } from '../files/readStoredFileSizes';

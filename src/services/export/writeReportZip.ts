@@ -10,7 +10,7 @@ import { assertNoDuplicateClaim } from '../report/duplicateClaims';
 import { downloadMissingFiles } from '../sync/downloadMissingFiles';
 import { yieldToEventLoop } from '../yieldToEventLoop';
 import { buildReportCsv } from './buildReportCsv';
-import { discardFile } from './discardFile';
+import { discardFile } from '../files/discardFile';
 import { listReceiptEntries } from './listReceiptEntries';
 import { buildReportHtml } from './pdf/buildReportHtml';
 import { getPageSize } from './pdf/pageLayout';

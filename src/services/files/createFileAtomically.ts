@@ -1,5 +1,5 @@
 import type { DeviceAdapters } from '../../infrastructure/device/DeviceAdapters';
-import { discardFile } from '../export/discardFile';
+import { discardFile } from './discardFile';
 import { createTemporaryUri } from './createTemporaryUri';
 
 /** Moves the file that `writeFile` creates to `destinationUri` only once it is complete. */

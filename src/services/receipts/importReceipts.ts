@@ -4,7 +4,7 @@ import type { PickedFile } from '../../infrastructure/device/filePicker/FilePick
 import { LocalizedError } from '../LocalizedError';
 import { throwIfCancelled, type ProgressOptions } from '../Progress';
 import type { ServiceContext } from '../ServiceContext';
-import { discardFile } from '../export/discardFile';
+import { discardFile } from '../files/discardFile';
 import { toLocalizedError } from '../toLocalizedError';
 import { importReceipt } from './importReceipt';
 import { assertMonthAccepts } from './receiptGuards';

@@ -1,7 +1,7 @@
 import type { IsoMonth } from '../../domain/calendar/IsoMonth';
 import type { CameraHandle } from '../../infrastructure/device/camera/Camera';
 import type { ServiceContext } from '../ServiceContext';
-import { discardFile } from '../export/discardFile';
+import { discardFile } from '../files/discardFile';
 import { importReceipt } from './importReceipt';
 
 /** Takes a photo, stores it as a `pending` receipt of `month`, and returns the receipt's id. */

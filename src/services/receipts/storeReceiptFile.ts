@@ -1,7 +1,7 @@
 import { createReceiptPath } from '../../domain/receipt/receiptFiles';
 import type { Transaction } from '../../infrastructure/database/Database';
 import type { ServiceContext } from '../ServiceContext';
-import { discardFile } from '../export/discardFile';
+import { discardFile } from '../files/discardFile';
 import { deleteFileIfUnreferenced } from '../files/deleteFileIfUnreferenced';
 
 export interface TemporaryFile {

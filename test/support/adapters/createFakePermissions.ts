@@ -6,8 +6,8 @@ import type {
 
 interface FakePermissions extends Permissions {
   setStatus(kind: PermissionKind, status: PermissionStatus): void;
-  /** Sets the user's answer to the system prompt. The default is `granted`. */
-  setPromptAnswer(kind: PermissionKind, answer: 'granted' | 'denied'): void;
+  /** Sets the user's response to the system prompt. The default is `granted`. */
+  setPromptResponse(kind: PermissionKind, response: 'granted' | 'denied'): void;
 }
 
 /** Like iOS, it prompts only while the status is `undetermined`, which is the initial status. */
@@ -16,13 +16,13 @@ export function createFakePermissions(): FakePermissions {
     camera: 'undetermined',
     notifications: 'undetermined',
   };
-  const promptAnswers: typeof statuses = { camera: 'granted', notifications: 'granted' };
+  const promptResponses: typeof statuses = { camera: 'granted', notifications: 'granted' };
 
   return {
     getStatus: async (kind) => statuses[kind],
     async requestPermission(kind) {
       if (statuses[kind] === 'undetermined') {
-        statuses[kind] = promptAnswers[kind];
+        statuses[kind] = promptResponses[kind];
       }
       return statuses[kind];
     },
@@ -30,8 +30,8 @@ export function createFakePermissions(): FakePermissions {
     setStatus(kind, status) {
       statuses[kind] = status;
     },
-    setPromptAnswer(kind, answer) {
-      promptAnswers[kind] = answer;
+    setPromptResponse(kind, response) {
+      promptResponses[kind] = response;
     },
   };
 }

@@ -1,5 +1,5 @@
 import type { CurrencyCode } from '../money/Cents';
-import type { Receipt } from '../receipt/Receipt';
+import type { Receipt } from './Receipt';
 
 /**
  * Returns whether `receipt` counts in the total of a month claimed in `monthCurrency`. A receipt
