@@ -64,7 +64,7 @@ test('acceptance 4: more than 24 hours blocks Save', async ({ page }) => {
 
   await pressButton(page, 'Save');
 
-  await expect(page.getByRole('alert').last()).toHaveText('Total exceeds 24 h');
+  await expect(page.getByRole('alert').last()).toHaveText('Not saved (18 Mar): Total exceeds 24 h');
   await openTab(page, 'Month');
   await expect(page.getByRole('group', { name: /^Total, 0\sh$/ })).toBeVisible();
 });

@@ -1,6 +1,6 @@
 import type { CurrencyCode } from '../money/Cents';
-import { isReceiptConfirmed } from './isReceiptConfirmed';
 import type { Receipt } from './Receipt';
+import { isReceiptConfirmed } from './isReceiptConfirmed';
 
 /** Returns the ids in import order, so that recognition stays ahead of the user's review. */
 export function listUnconfirmedIds(receipts: Receipt[], monthCurrency: CurrencyCode): string[] {

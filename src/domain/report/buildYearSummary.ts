@@ -5,9 +5,9 @@ import type { Cents } from '../money/Cents';
 import { sumByCurrency } from '../money/sumByCurrency';
 import { getRatePeriod } from '../rates/RatePeriod';
 import type { Receipt } from '../receipt/Receipt';
+import { isReceiptConfirmed } from '../receipt/isReceiptConfirmed';
 import { sumNumbers } from '../sumNumbers';
 import type { ActivityTotals, MonthSummary, YearSummary } from './YearSummary';
-import { isReceiptConfirmed } from '../receipt/isReceiptConfirmed';
 
 const DECEMBER = 12;
 

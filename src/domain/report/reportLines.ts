@@ -4,8 +4,8 @@ import { getDayEntry, sumHours, type DayEntry } from '../day/DayEntry';
 import type { CurrencyCode } from '../money/Cents';
 import type { Receipt, ReceiptStatus } from '../receipt/Receipt';
 import { compareReceipts } from '../receipt/compareReceipts';
-import type { ReportDay, ReportReceipt } from './MonthlyReport';
 import { isReceiptConfirmed } from '../receipt/isReceiptConfirmed';
+import type { ReportDay, ReportReceipt } from './MonthlyReport';
 
 /** Returns a line for every calendar day of `month`. */
 export function buildDayLines(

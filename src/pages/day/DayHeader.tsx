@@ -1,4 +1,5 @@
 import Sun1 from 'iconsax-react-nativejs/dist/cjs/Sun1';
+import Warning2 from 'iconsax-react-nativejs/dist/cjs/Warning2';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Badge } from '../../components/Badge';
@@ -11,6 +12,7 @@ import { useAppSelector } from '../../hooks/useAppStore';
 import { useLocalization } from '../../hooks/useLocalization';
 import { capitalizeFirstLetter } from '../../i18n/capitalizeFirstLetter';
 import { selectToday } from '../../redux/slices/calendarSlice';
+import { findEditError } from './dayEdit';
 import { getEditedStatus, useEditValue, useOpenDay } from './useDayEdit';
 
 interface DayHeaderProps {
@@ -19,10 +21,12 @@ interface DayHeaderProps {
 }
 
 export function DayHeader({ hasBackButton, onChangeDate }: DayHeaderProps): ReactNode {
-  const { t, formatDate, formatWeekday } = useLocalization();
+  const localization = useLocalization();
+  const { t, formatDate, formatWeekday } = localization;
   const { storedDay } = useOpenDay();
   const today = useAppSelector(selectToday);
   const status = useEditValue(({ day }) => getEditedStatus(storedDay, day));
+  const isInvalid = useEditValue((edit) => findEditError(edit, localization) !== undefined);
   const HeaderComponent = hasBackButton ? BackHeader : Header;
   return (
     <HeaderComponent
@@ -38,7 +42,11 @@ export function DayHeader({ hasBackButton, onChangeDate }: DayHeaderProps): Reac
         />
       )}
       <View accessible role="status">
-        <Badge label={t(`common.dayStatus.${status}`)} {...DAY_APPEARANCE[status]} />
+        {isInvalid ? (
+          <Badge label={t('day.notSaved')} tone="danger" icon={Warning2} />
+        ) : (
+          <Badge label={t(`common.dayStatus.${status}`)} {...DAY_APPEARANCE[status]} />
+        )}
       </View>
     </HeaderComponent>
   );

@@ -17,8 +17,10 @@ export function useSaveDayEdit(): (edit: DayEdit, status: 'draft' | 'checked') =
   const saveDay = useService(saveDayEntry);
 
   return async (edit, status) => {
-    const message = findEditError(edit, localization);
-    if (message) {
+    const reason = findEditError(edit, localization);
+    if (reason) {
+      const date = localization.formatDate(edit.day.date, 'short');
+      const message = localization.t('day.notSavedReason', { date, reason });
       showToast({ kind: 'error', message });
       return false;
     }

@@ -17,6 +17,7 @@ import {
   openTab,
   pressButton,
   pressControl,
+  renderApp,
   runAndSettle,
 } from '../../../test/support/renderApp';
 import { listStoredRecords } from '../../../test/support/seedRecords';
@@ -68,7 +69,7 @@ describe('importing', () => {
     await pickReceiptFiles(context, '2027-03', 'photos');
     context.adapters.filePicker.setPendingPhotos([createPhotoFile()]);
 
-    await renderReceiptsTab({}, context);
+    await renderApp({}, context);
 
     expect(await screen.findByDisplayValue('Librairie du Parc')).toBeOnTheScreen();
   });
@@ -76,12 +77,13 @@ describe('importing', () => {
   it('acceptance 12: shows the settings banner without camera access, and still imports', async () => {
     const context = await renderReceiptsTab();
     context.adapters.permissions.setPromptResponse('camera', 'denied');
+    const openSettings = jest.spyOn(context.adapters.permissions, 'openSystemSettings');
 
     await pressButton('Scan');
     await pressButton(/Camera access is off/);
     await importThroughSheet(context);
 
-    expect(context.adapters.permissions.settingsOpenCount).toBe(1);
+    expect(openSettings).toHaveBeenCalledTimes(1);
     expect(await screen.findByDisplayValue('Librairie du Parc')).toBeOnTheScreen();
   });
 });

@@ -13,6 +13,7 @@ import type { ReviewForm } from './useReviewForm';
 export function InvoiceCard({ form }: { form: ReviewForm }): ReactNode {
   const { t, formatAmount } = useLocalization();
   const { merchant, invoiceText, invoiceCurrency } = form.values;
+  const isForeign = invoiceCurrency !== form.claimRules.ratePeriod.currency;
   const pendingPlaceholder = form.isRecognizing ? t('receipts.status.pending') : null;
   const amountInput = useAmountInput(invoiceCurrency, {
     value: invoiceText,
@@ -40,7 +41,11 @@ export function InvoiceCard({ form }: { form: ReviewForm }): ReactNode {
         <View style={styles.halfField}>
           <TextField
             {...amountInput}
-            label={t('receipts.review.invoiceAmount')}
+            label={
+              isForeign
+                ? t('receipts.review.foreignAmount', { currency: invoiceCurrency })
+                : t('receipts.review.invoiceAmount')
+            }
             placeholder={pendingPlaceholder ?? formatAmount(0, invoiceCurrency)}
             isNumeric
             readOnly={form.isReadOnly}

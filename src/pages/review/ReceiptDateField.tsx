@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { DateTimeDialog } from '../../components/form/DateTimeDialog';
 import { PickerField } from '../../components/form/PickerField';
-import { toIsoDate, toLocalDate, type IsoDate } from '../../domain/calendar/IsoDate';
+import { toIsoDate, toLocalDate } from '../../domain/calendar/IsoDate';
 import { getFirstDate, getMonth } from '../../domain/calendar/IsoMonth';
 import { useAppSelector } from '../../hooks/useAppStore';
 import { useLocalization } from '../../hooks/useLocalization';
@@ -10,7 +10,8 @@ import { SuggestionMark } from './SuggestionMark';
 import type { ReviewForm } from './useReviewForm';
 
 /** A longer date would wrap in this half-width field. */
-const MAX_DATE_LENGTH = 11;
+const MAX_DATE_LENGTH = 12;
+const LONGEST_DATE = '2000-09-28';
 
 export function ReceiptDateField({ form }: { form: ReviewForm }): ReactNode {
   const { t, formatDate } = useLocalization();
@@ -18,12 +19,8 @@ export function ReceiptDateField({ form }: { form: ReviewForm }): ReactNode {
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const { date } = form.values;
   const { month } = form.receipt;
+  const fitsMonthName = formatDate(LONGEST_DATE, 'medium').length <= MAX_DATE_LENGTH;
   const defaultDate = getMonth(today) === month ? today : getFirstDate(month);
-
-  function formatFieldDate(value: IsoDate): string {
-    const text = formatDate(value, 'medium');
-    return text.length > MAX_DATE_LENGTH ? formatDate(value, 'numeric') : text;
-  }
 
   function handleResult(selectedDate: Date | null): void {
     setIsPickerOpen(false);
@@ -36,7 +33,7 @@ export function ReceiptDateField({ form }: { form: ReviewForm }): ReactNode {
     <>
       <PickerField
         label={t('receipts.review.date')}
-        text={date && formatFieldDate(date)}
+        text={date && formatDate(date, fitsMonthName ? 'medium' : 'numeric')}
         placeholder={t(
           form.isRecognizing ? 'receipts.status.pending' : 'receipts.review.datePlaceholder',
         )}

@@ -59,12 +59,7 @@ export function AddDeviceScreen(): ReactNode {
       }
     >
       <Card>
-        <View
-          accessible
-          role="img"
-          aria-label={t('sync.addDevice.qrCode')}
-          style={styles.qrCode}
-        >
+        <View accessible role="img" aria-label={t('sync.addDevice.qrCode')} style={styles.qrCode}>
           <QRCode value={formatPairingPayload(details)} size={204} color={PALETTES.light.text} />
         </View>
         <AppText tone="neutral" align="center">

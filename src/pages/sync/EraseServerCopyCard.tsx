@@ -33,12 +33,7 @@ export function EraseServerCopyCard({ onErased }: { onErased: () => void }): Rea
   return (
     <>
       <ListCard>
-        <ListRow
-          icon={Trash}
-          tone="danger"
-          title={t('sync.erase.action')}
-          onPress={handleErase}
-        />
+        <ListRow icon={Trash} tone="danger" title={t('sync.erase.action')} onPress={handleErase} />
       </ListCard>
       {runningOperation && (
         <ProgressDialog title={t('sync.erase.progress')} {...runningOperation} />

@@ -20,11 +20,7 @@ export function ServerAddressDialog({
   const { t } = useLocalization();
   const schema = usePairingSchema().pick(['serverUrl']);
   return (
-    <Dialog
-      title={t('sync.serverTitle')}
-      message={t('sync.serverMessage')}
-      onClose={onClose}
-    >
+    <Dialog title={t('sync.serverTitle')} message={t('sync.serverMessage')} onClose={onClose}>
       <Formik
         initialValues={{ serverUrl: initialUrl }}
         validationSchema={schema}

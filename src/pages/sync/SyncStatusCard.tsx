@@ -55,9 +55,7 @@ export function SyncStatusCard(): ReactNode {
         <IconTile {...STATE_APPEARANCE[status.state]} isLarge />
         <Column gap={4}>
           <AppText variant="section" align="center">
-            {status.state === 'off'
-              ? t('sync.offTitle')
-              : t(`sync.state.${status.state}`)}
+            {status.state === 'off' ? t('sync.offTitle') : t(`sync.state.${status.state}`)}
           </AppText>
           <AppText tone="neutral" align="center">
             {describeStatus(status, localization)}
@@ -73,11 +71,7 @@ export function SyncStatusCard(): ReactNode {
         <ProgressBar fraction={progress.completedCount / Math.max(1, progress.totalCount)} />
       )}
       {needsNewKey && (
-        <Button
-          label={t('sync.startNewCopy')}
-          variant="accent"
-          onPress={() => restartSync()}
-        />
+        <Button label={t('sync.startNewCopy')} variant="accent" onPress={() => restartSync()} />
       )}
     </Card>
   );

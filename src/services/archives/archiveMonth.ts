@@ -7,8 +7,8 @@ import { saveRecord } from '../../infrastructure/database/writeRecords';
 import { LocalizedError } from '../LocalizedError';
 import { throwIfCancelled, type ProgressOptions } from '../Progress';
 import type { ServiceContext } from '../ServiceContext';
-import { discardFile } from '../files/discardFile';
 import { writeReportZip } from '../export/writeReportZip';
+import { discardFile } from '../files/discardFile';
 import { loadLocalization } from '../preferences/preferences';
 import { readLiveReport } from '../report/readLiveReport';
 

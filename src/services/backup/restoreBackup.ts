@@ -2,9 +2,9 @@ import { updateDeviceSetting } from '../../infrastructure/database/deviceSetting
 import { removeUploadedPath } from '../../infrastructure/database/repositories/syncRepository';
 import type { ProgressOptions } from '../Progress';
 import type { ServiceContext } from '../ServiceContext';
-import { discardFile } from '../files/discardFile';
 import { createFileAtomically } from '../files/createFileAtomically';
 import { deleteOrphanedFiles } from '../files/deleteOrphanedFiles';
+import { discardFile } from '../files/discardFile';
 import { readStoredFileSizes } from '../files/readStoredFileSizes';
 import { PREFERENCES_SETTING } from '../preferences/preferences';
 import { createStepReporter } from './createStepReporter';

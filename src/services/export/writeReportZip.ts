@@ -5,16 +5,19 @@ import { LocalizedError } from '../LocalizedError';
 import { throwIfCancelled, type ProgressOptions } from '../Progress';
 import type { ServiceContext } from '../ServiceContext';
 import { createFileAtomically } from '../files/createFileAtomically';
+import { discardFile } from '../files/discardFile';
 import { loadLocalization } from '../preferences/preferences';
 import { assertNoDuplicateClaim } from '../report/duplicateClaims';
 import { downloadMissingFiles } from '../sync/downloadMissingFiles';
 import { yieldToEventLoop } from '../yieldToEventLoop';
 import { buildReportCsv } from './buildReportCsv';
-import { discardFile } from '../files/discardFile';
 import { listReceiptEntries } from './listReceiptEntries';
 import { buildReportHtml } from './pdf/buildReportHtml';
 import { getPageSize } from './pdf/pageLayout';
 import { writeZip, type ZipEntry } from './writeZip';
+
+/** The PDF and the CSV. */
+const REPORT_FILE_COUNT = 2;
 
 function assertReceiptsConfirmed({ warnings }: MonthlyReport): void {
   const [receiptId] = warnings.unconfirmedReceiptIds;
@@ -49,8 +52,9 @@ export async function writeReportZip(
   const { fileStorage, clock } = context.adapters;
   assertReceiptsConfirmed(report);
   await assertNoDuplicateClaim(context, report);
-  options.onProgress?.({ completedCount: 0, totalCount: report.receipts.length });
-  await downloadMissingFiles(context, listReceiptPaths(report), options);
+  const receiptPaths = listReceiptPaths(report);
+  options.onProgress?.({ completedCount: 0, totalCount: REPORT_FILE_COUNT + receiptPaths.length });
+  await downloadMissingFiles(context, receiptPaths, options);
   const localization = await loadLocalization(context);
   const receiptEntries = await listReceiptEntries(context, report, localization);
   const receiptByteCount = sumNumbers(receiptEntries.map((entry) => entry.byteCount));
@@ -65,7 +69,6 @@ export async function writeReportZip(
     },
     ...receiptEntries,
   ];
-  options.onProgress?.({ completedCount: 0, totalCount: entries.length });
   await yieldToEventLoop();
   throwIfCancelled(options.signal);
 

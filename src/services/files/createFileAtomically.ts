@@ -1,6 +1,6 @@
 import type { DeviceAdapters } from '../../infrastructure/device/DeviceAdapters';
-import { discardFile } from './discardFile';
 import { createTemporaryUri } from './createTemporaryUri';
+import { discardFile } from './discardFile';
 
 /** Moves the file that `writeFile` creates to `destinationUri` only once it is complete. */
 export async function createFileAtomically(

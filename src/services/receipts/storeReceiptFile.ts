@@ -1,8 +1,8 @@
 import { createReceiptPath } from '../../domain/receipt/receiptFiles';
 import type { Transaction } from '../../infrastructure/database/Database';
 import type { ServiceContext } from '../ServiceContext';
-import { discardFile } from '../files/discardFile';
 import { deleteFileIfUnreferenced } from '../files/deleteFileIfUnreferenced';
+import { discardFile } from '../files/discardFile';
 
 export interface TemporaryFile {
   uri: string;

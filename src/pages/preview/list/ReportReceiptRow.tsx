@@ -33,7 +33,7 @@ export function ReportReceiptRow({ receipt, currency }: ReportReceiptRowProps): 
       tile={{ number, label: String(number), tone: status === 'confirmed' ? 'neutral' : 'warning' }}
       title={receipt.merchant || t('receipts.list.noMerchant')}
       details={[
-        date && formatDate(date, 'short'),
+        date && formatDate(date, 'medium'),
         receipt.categoryName,
         receipt.imagePath === null && t('receipts.status.noReceipt'),
       ]}

@@ -1,4 +1,5 @@
 import type { Icon } from 'iconsax-react-nativejs';
+import CalendarSearch from 'iconsax-react-nativejs/dist/cjs/CalendarSearch';
 import Car from 'iconsax-react-nativejs/dist/cjs/Car';
 import Coffee from 'iconsax-react-nativejs/dist/cjs/Coffee';
 import Copy from 'iconsax-react-nativejs/dist/cjs/Copy';
@@ -6,6 +7,7 @@ import Edit2 from 'iconsax-react-nativejs/dist/cjs/Edit2';
 import MoneyChange from 'iconsax-react-nativejs/dist/cjs/MoneyChange';
 import Paperclip2 from 'iconsax-react-nativejs/dist/cjs/Paperclip2';
 import Receipt1 from 'iconsax-react-nativejs/dist/cjs/Receipt1';
+import { getMonth } from '../../../domain/calendar/IsoMonth';
 import type { MonthlyReport } from '../../../domain/report/MonthlyReport';
 import { useLocalization } from '../../../hooks/useLocalization';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
@@ -21,7 +23,8 @@ export interface ReportWarning {
   openTarget: () => void;
 }
 
-type ReceiptWarningKind = 'unconfirmedReceipts' | 'receiptsWithoutFile' | 'foreignInvoices';
+type ReceiptWarningKind =
+  'unconfirmedReceipts' | 'receiptsWithoutFile' | 'foreignInvoices' | 'otherMonthDates';
 
 export function useReportWarnings(report: MonthlyReport): ReportWarning[] {
   const { t, formatMonth } = useLocalization();
@@ -90,6 +93,9 @@ export function useReportWarnings(report: MonthlyReport): ReportWarning[] {
     };
   }
 
+  const otherMonthReceiptIds = report.receipts
+    .filter(({ status, date }) => status === 'confirmed' && date && getMonth(date) !== month)
+    .map(({ id }) => id);
   const lacksTiers = mileage.unpaidReason === 'noTiers';
   const lacksAllowanceRate = allowance.dayCount > 0 && allowance.dailyAmount === 0;
   return [
@@ -98,6 +104,7 @@ export function useReportWarnings(report: MonthlyReport): ReportWarning[] {
     findReceiptsWarning('unconfirmedReceipts', Receipt1, warnings.unconfirmedReceiptIds),
     lacksTiers ? createRateWarning('noTiers', Car, 'MileageTiers') : null,
     lacksAllowanceRate ? createRateWarning('noAllowanceRate', Coffee, 'Reimbursement') : null,
+    findReceiptsWarning('otherMonthDates', CalendarSearch, otherMonthReceiptIds),
     findReceiptsWarning('receiptsWithoutFile', Paperclip2, warnings.receiptIdsWithoutFile),
     findReceiptsWarning('foreignInvoices', MoneyChange, warnings.foreignInvoiceReceiptIds),
   ].filter((warning) => warning !== null);

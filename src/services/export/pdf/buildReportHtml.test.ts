@@ -43,7 +43,7 @@ it.each([
   [1, '|Teaching|15 h|Admin|0.5 h|Total|15.5 h|'],
   [1, '|2|Checked|2|Draft|27|Empty|1|Leave days|1|Recovery days|'],
   [1, '|Claimed by|Date and signature|Approved by|Date and signature|'],
-  [2, '|01 Mon|Course day|Campus|School visit|7.5|0.5|8|275.5|€18.50|02 Tue*|'],
+  [2, '|Mon 01|Course day|Campus|School visit|7.5|0.5|8|275.5|€18.50|Tue 02*|'],
   [2, '|Total|15|0.5|15.5|400|€37.00|'],
   [3, '|01|02/03/2027|Librairie du Parc|Books|€40.00|€20.00|Total|€40.00|€20.00|'],
   [3, '|Zoé Martin · Activity and expense report · March 2027|Page 3 of 3|'],
