@@ -108,6 +108,7 @@ export function createMonthArchiveFixture(overrides: Partial<MonthArchive> = {})
     currency: 'EUR',
     grandTotal: 0,
     archivedAmount: 0,
+    receiptIds: [],
     receiptPaths: [],
     ...overrides,
   };

@@ -18,6 +18,7 @@ export interface MonthArchive {
   archivedAmount: Cents;
   /** The `imagePath` of every receipt in the snapshot. */
   receiptPaths: string[];
+  receiptIds: string[];
 }
 
 /** What a list of archived months shows. */

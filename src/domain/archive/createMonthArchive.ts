@@ -15,6 +15,7 @@ export function createMonthArchive(
     currency: report.currency,
     grandTotal: report.grandTotal,
     archivedAmount: report.mileage.amount,
+    receiptIds: report.receipts.map((receipt) => receipt.id),
     receiptPaths: listReceiptPaths(report),
   };
 }

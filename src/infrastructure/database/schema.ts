@@ -138,6 +138,7 @@ export const monthArchives = sqliteTable('month_archives', {
   currency: text().notNull(),
   grandTotal: integer().notNull(),
   archivedAmount: integer().notNull(),
+  receiptIds: text({ mode: 'json' }).$type<string[]>().notNull(),
   receiptPaths: text({ mode: 'json' }).$type<string[]>().notNull(),
   snapshotJson: text().notNull(),
   ...syncColumns,

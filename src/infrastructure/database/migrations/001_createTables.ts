@@ -134,6 +134,7 @@ CREATE TABLE month_archives (
   grand_total INTEGER NOT NULL,
   archived_amount INTEGER NOT NULL,
   ${SYNC_COLUMNS},
+  receipt_ids TEXT NOT NULL,
   receipt_paths TEXT NOT NULL,
   snapshot_json TEXT NOT NULL
 );

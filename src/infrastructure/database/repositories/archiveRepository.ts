@@ -48,15 +48,12 @@ export function listArchivedClaims(
   receiptIds: string[],
   excludedMonth: IsoMonth,
 ): Promise<ArchivedClaim[]> {
-  const { month, snapshotJson } = monthArchives;
-  const receiptId = sql<string>`json_extract(line.value, '$.id')`;
+  const { month } = monthArchives;
+  const receiptId = sql<string>`claim.value`;
   return session.orm
     .select({ month, receiptId })
     .from(monthArchives)
-    .innerJoin(
-      sql`json_each(${snapshotJson}, '$.receipts') as line`,
-      inArray(receiptId, receiptIds),
-    )
+    .innerJoin(sql`json_each(${monthArchives.receiptIds}) as claim`, inArray(receiptId, receiptIds))
     .where(and(ne(month, excludedMonth), IS_CLOSED_ARCHIVE))
     .orderBy(month);
 }
