@@ -38,8 +38,10 @@ function createDatabase(connection: SqliteConnection, adapters: DatabaseAdapters
         ),
       );
       if (changedTopics.size > 0) {
-        const topics = [...changedTopics];
-        await Promise.all([...listeners].map((listener) => notifyListener(listener, topics)));
+        // One at a time, so that the screens reload before the background tasks start to read.
+        for (const listener of [...listeners]) {
+          await notifyListener(listener, [...changedTopics]);
+        }
       }
       return result;
     },
