@@ -85,7 +85,7 @@ test('a swipe saves the day and opens the next one', async ({ page }) => {
   await pressButton(page, 'Increase Teaching');
   const { y } = await page.getByRole('heading', { name: 'Hours' }).boundingBox();
 
-  await page.mouse.move(340, y);
+  await page.mouse.move(280, y);
   await page.mouse.down();
   await page.mouse.move(60, y, { steps: 10 });
   await page.mouse.up();

@@ -26,8 +26,10 @@ export function ReceiptReview({ receipt, reviewedCount, onFinish }: ReceiptRevie
   const form = useReviewForm(receipt);
   const remainingIds = useRemainingReceiptIds(receipt);
   const [wasConfirmed] = useState(form.isConfirmed);
-  const { handleConfirm, handleDelete, handleMove } = useReviewActions(form, () =>
-    onFinish(wasConfirmed ? undefined : remainingIds[0]),
+  const { handleConfirm, handleDelete, handleMove } = useReviewActions(
+    form,
+    wasConfirmed ? undefined : remainingIds[0],
+    onFinish,
   );
 
   // A double tap on the previous receipt's Confirm must not confirm this one unseen.

@@ -16,7 +16,11 @@ interface ReviewActions {
 }
 
 /** `onFinish` is called after the receipt has been confirmed or deleted. */
-export function useReviewActions(form: ReviewForm, onFinish: () => void): ReviewActions {
+export function useReviewActions(
+  form: ReviewForm,
+  nextReceiptId: string | undefined,
+  onFinish: (nextReceiptId: string | undefined) => void,
+): ReviewActions {
   const { t, formatMonth } = useLocalization();
   const { confirmAction } = useDialogs();
   const showToast = useToast();
@@ -27,9 +31,12 @@ export function useReviewActions(form: ReviewForm, onFinish: () => void): Review
   const receiptId = form.receipt.id;
 
   function finishReview(message: string): void {
-    showToast({ kind: 'success', message });
+    // A toast would cover the next receipt's claimed amount.
+    if (!nextReceiptId) {
+      showToast({ kind: 'success', message });
+    }
     allowRemoval();
-    onFinish();
+    onFinish(nextReceiptId);
   }
 
   return {
