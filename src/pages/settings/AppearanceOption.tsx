@@ -73,7 +73,6 @@ export function AppearanceOption({
         ))}
       </View>
       <Column gap={4} align="center">
-        {' '}
         <AppText variant="label" tone={isSelected ? 'primary' : undefined}>
           {t(`settings.appearance.${appearance}`)}
         </AppText>
