@@ -4,7 +4,7 @@ import Animated, { useAnimatedStyle, useSharedValue, withSpring } from 'react-na
 import { useAdapters } from '../hooks/useAdapters';
 import { SPRING } from '../theme/metrics';
 
-export interface TouchableProps extends Omit<
+interface TouchableProps extends Omit<
   PressableProps,
   'style' | 'children' | 'onPress' | 'onPressIn'
 > {

@@ -1,4 +1,5 @@
 import { getUnusedColor } from '../domain/catalog/getUnusedColor';
+import { listTakenNames } from '../domain/catalog/listTakenNames';
 import { addCategory } from '../services/catalog/addCatalogItems';
 import { useCatalog } from './useCatalog';
 import { useDialogs } from './useDialogs';
@@ -24,7 +25,7 @@ export function useHoursCategoryPrompt(): () => void {
       message: t('day.newCategory.message'),
       label: t('day.nameLabel'),
       placeholder: t('day.newCategory.placeholder'),
-      takenNames: categories.filter(({ archived }) => !archived).map(({ name }) => name),
+      takenNames: listTakenNames(categories),
       onSubmit: saveCategory,
     });
 }

@@ -2,7 +2,7 @@ import { matchesQuery } from '../domain/input/matchesQuery';
 import type { CurrencyCode } from '../domain/money/Cents';
 import { CURRENCY_CODES } from '../domain/money/currencyCodes';
 
-export interface CurrencyOption {
+interface CurrencyOption {
   code: CurrencyCode;
   name: string;
   symbol: string;

@@ -1,5 +1,4 @@
 export type DataParamList = {
   Data: undefined;
   Restore: undefined;
-  Reminders: undefined;
 };

@@ -24,6 +24,7 @@ export type SettingsParamList = {
   ClaimCurrency: RateEditorParams;
   ReportDetails: undefined;
   LanguageAndCurrency: undefined;
+  Reminders: undefined;
   Appearance: undefined;
   About: undefined;
 };

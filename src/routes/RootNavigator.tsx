@@ -2,7 +2,6 @@ import type { ReactNode } from 'react';
 import { useAppSelector } from '../hooks/useAppStore';
 import { DayScreen } from '../pages/day/DayScreen';
 import { OnboardingScreen } from '../pages/onboarding/OnboardingScreen';
-import { RemindersScreen } from '../pages/reminders/RemindersScreen';
 import { UncheckedDaysScreen } from '../pages/uncheckedDays/UncheckedDaysScreen';
 import { UsualWeekScreen } from '../pages/usualWeek/UsualWeekScreen';
 import { selectPreferences } from '../redux/selectors';
@@ -33,7 +32,6 @@ export function RootNavigator(): ReactNode {
         />
         <RootStack.Screen name="UncheckedDays" component={UncheckedDaysScreen} />
         <RootStack.Screen name="UsualWeek" component={UsualWeekScreen} />
-        <RootStack.Screen name="Reminders" component={RemindersScreen} />
         {RECEIPT_ROUTES}
         {REPORT_ROUTES}
         {SETTINGS_ROUTES}

@@ -12,6 +12,7 @@ import { ReimbursementScreen } from '../pages/rates/ReimbursementScreen';
 import { MileageScreen } from '../pages/rates/mileage/MileageScreen';
 import { MileageTiersScreen } from '../pages/rates/mileage/MileageTiersScreen';
 import { MileageYearScreen } from '../pages/rates/mileage/MileageYearScreen';
+import { RemindersScreen } from '../pages/reminders/RemindersScreen';
 import { AboutScreen } from '../pages/settings/AboutScreen';
 import { AppearanceScreen } from '../pages/settings/AppearanceScreen';
 import { LanguageAndCurrencyScreen } from '../pages/settings/LanguageAndCurrencyScreen';
@@ -36,6 +37,7 @@ export const SETTINGS_ROUTES = (
     <RootStack.Screen name="ClaimCurrency" component={ClaimCurrencyScreen} />
     <RootStack.Screen name="ReportDetails" component={ReportDetailsScreen} />
     <RootStack.Screen name="LanguageAndCurrency" component={LanguageAndCurrencyScreen} />
+    <RootStack.Screen name="Reminders" component={RemindersScreen} />
     <RootStack.Screen name="Appearance" component={AppearanceScreen} />
     <RootStack.Screen name="About" component={AboutScreen} />
   </>

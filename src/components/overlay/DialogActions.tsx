@@ -5,17 +5,28 @@ import { ButtonRow } from '../ButtonRow';
 
 interface DialogActionsProps {
   submitLabel: string;
+  isSubmitDisabled?: boolean;
   onSubmit: () => unknown;
   onCancel: () => void;
 }
 
 /** The Cancel and submit buttons of a dialog that holds a form. */
-export function DialogActions({ submitLabel, onSubmit, onCancel }: DialogActionsProps): ReactNode {
+export function DialogActions({
+  submitLabel,
+  isSubmitDisabled,
+  onSubmit,
+  onCancel,
+}: DialogActionsProps): ReactNode {
   const { t } = useLocalization();
   return (
     <ButtonRow>
       <Button label={t('common.actions.cancel')} onPress={onCancel} />
-      <Button label={submitLabel} variant="primary" onPress={onSubmit} />
+      <Button
+        label={submitLabel}
+        variant="primary"
+        isDisabled={isSubmitDisabled}
+        onPress={onSubmit}
+      />
     </ButtonRow>
   );
 }

@@ -5,8 +5,13 @@ import { useLocalization } from '../../hooks/useLocalization';
 import { IconButton } from '../IconButton';
 import { Header, type HeaderProps } from './Header';
 
-/** The header of a pushed screen. */
-export function BackHeader(headerProps: Omit<HeaderProps, 'leading'>): ReactNode {
+interface BackHeaderProps extends Omit<HeaderProps, 'leading'> {
+  /** Replaces closing the screen, for a step within one route. */
+  onBack?: () => void;
+}
+
+/** A header with a back button. */
+export function BackHeader({ onBack, ...headerProps }: BackHeaderProps): ReactNode {
   const { t } = useLocalization();
   const navigation = useNavigation();
   return (
@@ -16,7 +21,7 @@ export function BackHeader(headerProps: Omit<HeaderProps, 'leading'>): ReactNode
         <IconButton
           icon={ArrowLeft2}
           label={t('common.actions.back')}
-          onPress={navigation.goBack}
+          onPress={onBack ?? navigation.goBack}
         />
       }
     />

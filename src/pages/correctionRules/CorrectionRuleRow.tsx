@@ -2,6 +2,7 @@ import Trash from 'iconsax-react-nativejs/dist/cjs/Trash';
 import type { ReactNode } from 'react';
 import { IconButton } from '../../components/IconButton';
 import { ListRow } from '../../components/ListRow';
+import { getCategoryIcon } from '../../components/receipt/getCategoryIcon';
 import { findById } from '../../domain/catalog/Catalog';
 import type { CorrectionRule } from '../../domain/receipt/CorrectionRule';
 import { useCatalog } from '../../hooks/useCatalog';
@@ -9,7 +10,6 @@ import { useDialogs } from '../../hooks/useDialogs';
 import { useLocalization } from '../../hooks/useLocalization';
 import { useService } from '../../hooks/useService';
 import { deleteCorrectionRule } from '../../services/receipts/correctionRules';
-import { getCategoryIcon } from '../receipts/getCategoryIcon';
 
 export function CorrectionRuleRow({ rule }: { rule: CorrectionRule }): ReactNode {
   const { t } = useLocalization();

@@ -29,7 +29,7 @@ export function DayActions(): ReactNode {
     save: t('common.actions.save'),
     check: t('day.markChecked'),
   };
-  const isCompact = useIsActionRowTight(Object.values(labels));
+  const isActionRowTight = useIsActionRowTight(Object.values(labels));
 
   async function saveDay(status: 'draft' | 'checked'): Promise<void> {
     Keyboard.dismiss();
@@ -62,14 +62,14 @@ export function DayActions(): ReactNode {
     <>
       <Button
         label={labels.clear}
-        icon={isCompact ? Eraser : undefined}
-        isIconOnly={isCompact}
+        icon={isActionRowTight ? Eraser : undefined}
+        isIconOnly={isActionRowTight}
         onPress={clearDay}
       />
       <Button label={labels.save} onPress={() => saveDay('draft')} />
       <Button
         label={labels.check}
-        icon={isCompact ? undefined : TickCircle}
+        icon={isActionRowTight ? undefined : TickCircle}
         variant="primary"
         onPress={() => saveDay('checked')}
       />

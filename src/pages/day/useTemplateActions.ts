@@ -1,3 +1,4 @@
+import { listTakenNames } from '../../domain/catalog/listTakenNames';
 import type { NamedTemplate } from '../../domain/day/DayTemplate';
 import { applyTemplate } from '../../domain/day/applyTemplate';
 import { editDay } from '../../domain/day/editDay';
@@ -61,7 +62,7 @@ export function useTemplateActions(): TemplateActions {
         message: t('day.newDayType.message'),
         label: t('day.nameLabel'),
         placeholder: t('day.newDayType.placeholder'),
-        takenNames: catalog.dayTypes.filter(({ archived }) => !archived).map(({ name }) => name),
+        takenNames: listTakenNames(catalog.dayTypes),
         onSubmit: saveDayType,
       });
     },

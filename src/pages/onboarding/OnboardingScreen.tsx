@@ -6,7 +6,8 @@ import { useBackButton } from '../../hooks/useBackButton';
 import { useLocalization } from '../../hooks/useLocalization';
 import { useRatePeriod } from '../../hooks/useRatePeriod';
 import { CategoryStep } from './CategoryStep';
-import { StepHeader, StepIndicator } from './StepHeader';
+import { StepHeader } from './StepHeader';
+import { StepIndicator } from './StepIndicator';
 import { WelcomeStep } from './WelcomeStep';
 
 export function OnboardingScreen(): ReactNode {

@@ -1,14 +1,15 @@
 import type { ReactNode } from 'react';
 import { LoadingState } from '../../components/LoadingState';
+import { UnsupportedReport } from '../../components/UnsupportedReport';
 import { ListScreen } from '../../components/screen/ListScreen';
 import type { IsoMonth } from '../../domain/calendar/IsoMonth';
 import { useIsMonthArchived } from '../../hooks/useIsMonthArchived';
 import { useIsTabHidden } from '../../hooks/useIsTabHidden';
 import { getQueryData } from '../../redux/getQueryData';
 import { useReportPreviewQuery } from '../../redux/queries/reportQueries';
-import { EmptyReport, EmptyReportActions } from './EmptyReport';
+import { EmptyReport } from './EmptyReport';
+import { EmptyReportActions } from './EmptyReportActions';
 import { ReportActions } from './ReportActions';
-import { UnsupportedReport } from './UnsupportedReport';
 import { ReportListItem } from './list/ReportListItem';
 import { listReportItems, type ReportItem } from './list/listReportItems';
 import { ReportSummary } from './summary/ReportSummary';

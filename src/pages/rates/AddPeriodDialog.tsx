@@ -1,16 +1,15 @@
 import { useState, type ReactNode } from 'react';
-import { Button } from '../../components/Button';
-import { ButtonRow } from '../../components/ButtonRow';
 import { FieldError } from '../../components/form/FieldError';
 import { Dialog } from '../../components/overlay/Dialog';
+import { DialogActions } from '../../components/overlay/DialogActions';
 import { shiftMonth } from '../../domain/calendar/IsoMonth';
 import { useAppSelector } from '../../hooks/useAppStore';
+import { useCurrentMonth } from '../../hooks/useCurrentMonth';
 import { useLocalization } from '../../hooks/useLocalization';
 import { useService } from '../../hooks/useService';
 import { selectSettings } from '../../redux/selectors';
 import { addRatePeriod } from '../../services/rates/editRatePeriods';
 import { MonthStepper } from './MonthStepper';
-import { useCurrentMonth } from './useCurrentMonth';
 
 export function AddPeriodDialog({ onClose }: { onClose: () => void }): ReactNode {
   const { t } = useLocalization();
@@ -33,15 +32,12 @@ export function AddPeriodDialog({ onClose }: { onClose: () => void }): ReactNode
     >
       <MonthStepper month={startMonth} onChange={setStartMonth} />
       <FieldError message={isTaken ? t('rates.periods.monthTaken') : undefined} />
-      <ButtonRow>
-        <Button label={t('common.actions.cancel')} onPress={onClose} />
-        <Button
-          label={t('common.actions.add')}
-          variant="primary"
-          isDisabled={isTaken}
-          onPress={handleAdd}
-        />
-      </ButtonRow>
+      <DialogActions
+        submitLabel={t('common.actions.add')}
+        isSubmitDisabled={isTaken}
+        onSubmit={handleAdd}
+        onCancel={onClose}
+      />
     </Dialog>
   );
 }

@@ -13,6 +13,7 @@ import { Row } from '../../components/Stack';
 import { isMonthInRange, type MonthRange } from '../../domain/rates/MonthRange';
 import { FIRST_PERIOD_START_MONTH, type RatePeriod } from '../../domain/rates/RatePeriod';
 import { useCatalog } from '../../hooks/useCatalog';
+import { useCurrentMonth } from '../../hooks/useCurrentMonth';
 import { useDialogs } from '../../hooks/useDialogs';
 import { useLocalization } from '../../hooks/useLocalization';
 import { useService } from '../../hooks/useService';
@@ -20,7 +21,6 @@ import { describePercentages } from '../../i18n/describePercentages';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { deleteRatePeriod } from '../../services/rates/editRatePeriods';
 import { describeMonthRange } from './describeMonthRange';
-import { useCurrentMonth } from './useCurrentMonth';
 
 interface RatePeriodCardProps {
   period: RatePeriod;

@@ -5,11 +5,11 @@ import { Column } from '../../components/Stack';
 import { Dialog } from '../../components/overlay/Dialog';
 import { DialogActions } from '../../components/overlay/DialogActions';
 import type { MonthRange } from '../../domain/rates/MonthRange';
+import { useCurrentMonth } from '../../hooks/useCurrentMonth';
 import { useLocalization } from '../../hooks/useLocalization';
 import type { RateChangePlan } from '../../services/rates/planRateChanges';
 import { MonthStepper } from './MonthStepper';
 import { describeMonthRange } from './describeMonthRange';
-import { useCurrentMonth } from './useCurrentMonth';
 
 export interface RateRangeDialogProps {
   plan: RateChangePlan;

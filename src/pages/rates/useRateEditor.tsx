@@ -4,6 +4,7 @@ import { getPeriodRange, isMonthInRange, type MonthRange } from '../../domain/ra
 import { pickChangedRates, type RateChanges } from '../../domain/rates/RateChanges';
 import type { RatePeriod } from '../../domain/rates/RatePeriod';
 import { useAppSelector } from '../../hooks/useAppStore';
+import { useCurrentMonth } from '../../hooks/useCurrentMonth';
 import { useLocalization } from '../../hooks/useLocalization';
 import { useRatePeriod } from '../../hooks/useRatePeriod';
 import { useService } from '../../hooks/useService';
@@ -13,7 +14,6 @@ import { saveRateChanges } from '../../services/rates/editRatePeriods';
 import { planRateChanges } from '../../services/rates/planRateChanges';
 import { RateRangeDialog, type RateRangeDialogProps } from './RateRangeDialog';
 import { describeMonthRange } from './describeMonthRange';
-import { useCurrentMonth } from './useCurrentMonth';
 
 interface RateEditor {
   /** The rates when the screen opened. Only the fields that differ from them are saved. */

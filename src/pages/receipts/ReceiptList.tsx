@@ -6,13 +6,13 @@ import { CardSegment } from '../../components/CardSegment';
 import { EmptyState } from '../../components/EmptyState';
 import { Column } from '../../components/Stack';
 import type { Receipt } from '../../domain/receipt/Receipt';
+import { useClaimRules } from '../../hooks/useClaimRules';
 import { useIsMonthArchived } from '../../hooks/useIsMonthArchived';
 import { useLocalization } from '../../hooks/useLocalization';
 import type { MonthReceipts } from '../../services/receipts/loadReceipts';
 import { SPACING } from '../../theme/metrics';
 import { ReceiptRow } from './ReceiptRow';
 import { ReceiptTotalsCard } from './ReceiptTotalsCard';
-import { useClaimRules } from './useClaimRules';
 
 interface ReceiptListProps extends MonthReceipts {
   listRef: Ref<FlashListRef<Receipt>>;

@@ -4,15 +4,15 @@ import { AppText } from '../../components/AppText';
 import { Badge } from '../../components/Badge';
 import { Column, Row } from '../../components/Stack';
 import { Touchable } from '../../components/Touchable';
+import { ReceiptThumbnail } from '../../components/receipt/ReceiptThumbnail';
 import { getYear } from '../../domain/calendar/IsoMonth';
 import { findById } from '../../domain/catalog/Catalog';
 import type { Receipt } from '../../domain/receipt/Receipt';
 import { suggestClaimedAmount } from '../../domain/receipt/claimedAmount';
 import { isReceiptConfirmed } from '../../domain/receipt/isReceiptConfirmed';
+import type { NamedClaimRules } from '../../hooks/useClaimRules';
 import { useLocalization } from '../../hooks/useLocalization';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
-import { ReceiptThumbnail } from './ReceiptThumbnail';
-import type { NamedClaimRules } from './useClaimRules';
 
 interface ReceiptRowProps {
   receipt: Receipt;

@@ -6,10 +6,10 @@ import { ChipGroup } from '../../components/ChipGroup';
 import { ChipStrip } from '../../components/ChipStrip';
 import { Column, Row } from '../../components/Stack';
 import { FieldError } from '../../components/form/FieldError';
+import { getCategoryIcon } from '../../components/receipt/getCategoryIcon';
 import type { NamedCategory } from '../../domain/catalog/Category';
 import { useLocalization } from '../../hooks/useLocalization';
 import { SPACING } from '../../theme/metrics';
-import { getCategoryIcon } from '../receipts/getCategoryIcon';
 import { SuggestionMark } from './SuggestionMark';
 import type { ReviewForm } from './useReviewForm';
 

@@ -1,11 +1,11 @@
 import Copy from 'iconsax-react-nativejs/dist/cjs/Copy';
 import type { ReactNode } from 'react';
 import { Banner } from '../../components/Banner';
+import { readAmount } from '../../components/form/readInputValues';
 import { useLocalization } from '../../hooks/useLocalization';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { getQueryData } from '../../redux/getQueryData';
 import { useDuplicateReceiptQuery } from '../../redux/queries/receiptQueries';
-import { toCents } from './reviewValues';
 import type { ReviewForm } from './useReviewForm';
 
 /** Warns about another receipt that matches the values on screen, and opens it on a tap. */
@@ -17,7 +17,7 @@ export function DuplicateBanner({ form }: { form: ReviewForm }): ReactNode {
       id: form.receipt.id,
       fileHash: form.receipt.fileHash,
       date: form.values.date,
-      invoiceAmount: toCents(form.values.invoiceText),
+      invoiceAmount: readAmount(form.values.invoiceText),
     }),
   );
   if (!match) {

@@ -1,8 +1,6 @@
-import ArrowLeft2 from 'iconsax-react-nativejs/dist/cjs/ArrowLeft2';
 import type { ReactNode } from 'react';
-import { IconButton } from '../../components/IconButton';
 import { CurrencyListScreen } from '../../components/pickers/CurrencyListScreen';
-import { Header } from '../../components/screen/Header';
+import { BackHeader } from '../../components/screen/BackHeader';
 import type { CurrencyCode } from '../../domain/money/Cents';
 import { useBackButton } from '../../hooks/useBackButton';
 import { useLocalization } from '../../hooks/useLocalization';
@@ -24,14 +22,7 @@ export function InvoiceCurrencyPicker({ form, onClose }: InvoiceCurrencyPickerPr
 
   return (
     <CurrencyListScreen
-      header={
-        <Header
-          title={t('receipts.review.invoiceCurrency')}
-          leading={
-            <IconButton icon={ArrowLeft2} label={t('common.actions.back')} onPress={onClose} />
-          }
-        />
-      }
+      header={<BackHeader title={t('receipts.review.invoiceCurrency')} onBack={onClose} />}
       value={form.values.invoiceCurrency}
       onChange={handleChange}
     />

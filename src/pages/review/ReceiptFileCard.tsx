@@ -2,13 +2,13 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Card } from '../../components/Card';
 import { ListRow } from '../../components/ListRow';
+import { ReceiptThumbnail } from '../../components/receipt/ReceiptThumbnail';
 import { useLocalization } from '../../hooks/useLocalization';
+import { useReceiptFile } from '../../hooks/useReceiptFile';
 import { useService } from '../../hooks/useService';
 import { getQueryData } from '../../redux/getQueryData';
 import { useSyncSettingsQuery } from '../../redux/queries/syncQueries';
 import { openReceiptPdf } from '../../services/receipts/openReceiptPdf';
-import { ReceiptThumbnail } from '../receipts/ReceiptThumbnail';
-import { useReceiptFile } from '../receipts/useReceiptFile';
 import { ReceiptPhotoCard } from './ReceiptPhotoCard';
 import type { ReviewForm } from './useReviewForm';
 

@@ -2,12 +2,12 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { BackHeader } from '../../components/screen/BackHeader';
+import { DarkScreen } from '../../components/screen/DarkScreen';
 import { useLocalization } from '../../hooks/useLocalization';
+import { useReceiptFile } from '../../hooks/useReceiptFile';
 import type { ScreenProps } from '../../navigation/RootParamList';
 import { getQueryData } from '../../redux/getQueryData';
 import { useReceiptQuery } from '../../redux/queries/receiptQueries';
-import { DarkScreen } from '../receipts/DarkScreen';
-import { useReceiptFile } from '../receipts/useReceiptFile';
 import { RotateButton } from './RotateButton';
 import { ZoomablePhoto } from './ZoomablePhoto';
 

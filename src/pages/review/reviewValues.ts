@@ -1,8 +1,8 @@
 import { yupToFormErrors, type FormikErrors } from 'formik';
 import { object, string } from 'yup';
 import { createAmountSchema, createShortTextSchema } from '../../components/form/inputSchemas';
+import { readAmount } from '../../components/form/readInputValues';
 import type { IsoDate } from '../../domain/calendar/IsoDate';
-import { parseAmountInput } from '../../domain/input/parseAmountInput';
 import type { Cents, CurrencyCode } from '../../domain/money/Cents';
 import type { ConfirmedFields } from '../../domain/receipt/ConfirmedFields';
 import type { Receipt } from '../../domain/receipt/Receipt';
@@ -20,11 +20,6 @@ export interface ReviewValues {
   claimedText: string;
 }
 
-export function toCents(amountText: string): Cents | null {
-  const result = parseAmountInput(amountText);
-  return 'cents' in result ? result.cents : null;
-}
-
 /** Overlays `edits` on the stored receipt, and calculates a claim that the user has not typed. */
 export function buildReviewValues(
   receipt: Receipt,
@@ -32,27 +27,27 @@ export function buildReviewValues(
   rules: ClaimRules,
   { formatPlainAmount }: Localization,
 ): ReviewValues {
-  const toText = (amount: Cents | null): string =>
+  const formatAmountText = (amount: Cents | null): string =>
     amount === null ? '' : formatPlainAmount(amount);
   const values: ReviewValues = {
     merchant: receipt.merchant,
     date: receipt.date,
-    invoiceText: toText(receipt.invoiceAmount),
+    invoiceText: formatAmountText(receipt.invoiceAmount),
     invoiceCurrency: receipt.invoiceCurrency ?? receipt.claimCurrency ?? rules.ratePeriod.currency,
     categoryId: receipt.categoryId,
     claimMode: getClaimMode(receipt, rules),
-    claimedText: toText(receipt.claimedAmount),
+    claimedText: formatAmountText(receipt.claimedAmount),
     ...edits,
   };
   if (values.claimMode === 'typed') {
     return values;
   }
   const invoice = {
-    invoiceAmount: toCents(values.invoiceText),
+    invoiceAmount: readAmount(values.invoiceText),
     invoiceCurrency: values.invoiceCurrency,
     categoryId: values.claimMode === 'rule' ? values.categoryId : null,
   };
-  return { ...values, claimedText: toText(suggestClaimedAmount(invoice, rules)) };
+  return { ...values, claimedText: formatAmountText(suggestClaimedAmount(invoice, rules)) };
 }
 
 export function validateReviewValues(
@@ -78,8 +73,8 @@ export function validateReviewValues(
 /** Returns `null` when a required value is missing or malformed. */
 export function toConfirmedFields(values: ReviewValues): ConfirmedFields | null {
   const { merchant, date, invoiceCurrency, categoryId } = values;
-  const invoiceAmount = toCents(values.invoiceText);
-  const claimedAmount = toCents(values.claimedText);
+  const invoiceAmount = readAmount(values.invoiceText);
+  const claimedAmount = readAmount(values.claimedText);
   if (date === null || categoryId === null || invoiceAmount === null || claimedAmount === null) {
     return null;
   }

@@ -1,7 +1,7 @@
 import { useState } from 'react';
+import { readAmount } from '../../components/form/readInputValues';
 import type { CurrencyCode } from '../../domain/money/Cents';
 import { useLocalization } from '../../hooks/useLocalization';
-import { toCents } from './reviewValues';
 
 interface AmountInput {
   value: string;
@@ -13,10 +13,10 @@ interface AmountInput {
 export function useAmountInput(currency: CurrencyCode, input: AmountInput): AmountInput {
   const { formatAmount } = useLocalization();
   const [typedText, setTypedText] = useState<string | null>(null);
-  const amount = toCents(input.value);
+  const amount = readAmount(input.value);
   const formattedText = amount === null ? input.value : formatAmount(amount, currency);
   // The user edits the text shown, so a currency symbol that the parser rejects is left out.
-  const showsFormattedText = input.value !== typedText && toCents(formattedText) === amount;
+  const showsFormattedText = input.value !== typedText && readAmount(formattedText) === amount;
   return {
     value: showsFormattedText ? formattedText : input.value,
     onChangeText(text) {

@@ -3,10 +3,10 @@ import { useState } from 'react';
 import type { ConfirmedFields } from '../../domain/receipt/ConfirmedFields';
 import type { Receipt } from '../../domain/receipt/Receipt';
 import { isReceiptConfirmed } from '../../domain/receipt/isReceiptConfirmed';
+import { useClaimRules, type NamedClaimRules } from '../../hooks/useClaimRules';
 import { useIsMonthArchived } from '../../hooks/useIsMonthArchived';
 import { useLocalization } from '../../hooks/useLocalization';
 import { useToast } from '../../hooks/useToast';
-import { useClaimRules, type NamedClaimRules } from '../receipts/useClaimRules';
 import {
   buildReviewValues,
   toConfirmedFields,

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
+import { ReceiptThumbnail } from '../../components/receipt/ReceiptThumbnail';
 import { getQueryData } from '../../redux/getQueryData';
 import { useReceiptQuery } from '../../redux/queries/receiptQueries';
-import { ReceiptThumbnail } from '../receipts/ReceiptThumbnail';
 
 export function LastScanThumbnail({ receiptId }: { receiptId: string }): ReactNode {
   const receipt = getQueryData(useReceiptQuery(receiptId));

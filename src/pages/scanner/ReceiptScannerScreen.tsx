@@ -6,12 +6,12 @@ import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { IconButton } from '../../components/IconButton';
 import { BackHeader } from '../../components/screen/BackHeader';
+import { DarkScreen } from '../../components/screen/DarkScreen';
 import { useAdapters } from '../../hooks/useAdapters';
 import { useLifecycleEvent } from '../../hooks/useLifecycleEvent';
 import { useLocalization } from '../../hooks/useLocalization';
 import type { CameraHandle } from '../../infrastructure/device/camera/Camera';
 import type { ScreenProps } from '../../navigation/RootParamList';
-import { DarkScreen } from '../receipts/DarkScreen';
 import { FramingGuide } from './FramingGuide';
 import { ScannerControls } from './ScannerControls';
 

@@ -3,11 +3,11 @@ import type { ReactNode } from 'react';
 import { ListCard } from '../../components/Card';
 import { ListRow } from '../../components/ListRow';
 import { Section } from '../../components/Section';
+import { CATALOG_ICONS } from '../../components/catalogIcons';
 import { useAppSelector } from '../../hooks/useAppStore';
 import { useLocalization } from '../../hooks/useLocalization';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { selectSettings } from '../../redux/selectors';
-import { CATALOG_ICONS } from '../catalog/catalogIcons';
 
 function countVisibleItems(items: { archived: boolean }[]): number {
   return items.filter((item) => !item.archived).length;

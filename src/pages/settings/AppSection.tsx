@@ -5,14 +5,14 @@ import { ListCard } from '../../components/Card';
 import { ListRow } from '../../components/ListRow';
 import { Section } from '../../components/Section';
 import { useAppSelector } from '../../hooks/useAppStore';
+import { useCurrentMonth } from '../../hooks/useCurrentMonth';
 import { useLocalization } from '../../hooks/useLocalization';
 import { useRatePeriod } from '../../hooks/useRatePeriod';
 import { LANGUAGE_NAMES } from '../../i18n/languages';
 import { getCurrencySymbol } from '../../i18n/searchCurrencies';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { selectPreferences } from '../../redux/selectors';
-import { useCurrentMonth } from '../rates/useCurrentMonth';
-import { RemindersRow } from '../reminders/RemindersRow';
+import { RemindersRow } from './RemindersRow';
 
 export function AppSection(): ReactNode {
   const { t, locale } = useLocalization();

@@ -10,7 +10,7 @@ import { useAppSelector } from '../../hooks/useAppStore';
 import { useLocalization } from '../../hooks/useLocalization';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { selectSettings } from '../../redux/selectors';
-import { SyncRow } from '../sync/SyncRow';
+import { SyncRow } from './SyncRow';
 
 export function DataSection(): ReactNode {
   const { t, formatNumber } = useLocalization();

@@ -9,6 +9,7 @@ import { ListRow } from '../../components/ListRow';
 import { Section } from '../../components/Section';
 import { getYear } from '../../domain/calendar/IsoMonth';
 import { useAppSelector } from '../../hooks/useAppStore';
+import { useCurrentMonth } from '../../hooks/useCurrentMonth';
 import { useIsTabHidden } from '../../hooks/useIsTabHidden';
 import { useLocalization } from '../../hooks/useLocalization';
 import { useRatePeriod } from '../../hooks/useRatePeriod';
@@ -17,7 +18,6 @@ import { getQueryData } from '../../redux/getQueryData';
 import { useCorrectionRulesQuery } from '../../redux/queries/receiptQueries';
 import { useYearSummaryQuery } from '../../redux/queries/reportQueries';
 import { selectSettings } from '../../redux/selectors';
-import { useCurrentMonth } from '../rates/useCurrentMonth';
 
 export function ReimbursementSection(): ReactNode {
   const { t, formatAmount, formatDistance, formatNumber } = useLocalization();

@@ -2,7 +2,7 @@ import { useDeferredValue, type ReactNode } from 'react';
 import { Header } from '../../components/screen/Header';
 import { Screen } from '../../components/screen/Screen';
 import { useLocalization } from '../../hooks/useLocalization';
-import { useIsSyncEnabled } from '../sync/useIsSyncEnabled';
+import { useSyncStatus } from '../../hooks/useSyncStatus';
 import { ActivitySection } from './ActivitySection';
 import { AppSection } from './AppSection';
 import { DataSection } from './DataSection';
@@ -10,7 +10,7 @@ import { ReimbursementSection } from './ReimbursementSection';
 
 export function SettingsScreen(): ReactNode {
   const { t } = useLocalization();
-  const isSyncEnabled = useIsSyncEnabled();
+  const isSyncEnabled = useSyncStatus().state !== 'off';
   // The sections follow in a background render, so that the tab changes at once.
   const showsSections = useDeferredValue(true, false);
   const subtitle = t(

@@ -31,9 +31,9 @@ export function ConnectionCard({ settings }: { settings: SyncSettings }): ReactN
     }
   }
 
-  async function handleAddress(serverUrl: string): Promise<void> {
-    const applyAddress = dialogPurpose === 'enable' ? turnSyncOn : saveServerUrl;
-    if ((await applyAddress(serverUrl)).isSuccess) {
+  async function handleServerUrlSubmit(serverUrl: string): Promise<void> {
+    const applyServerUrl = dialogPurpose === 'enable' ? turnSyncOn : saveServerUrl;
+    if ((await applyServerUrl(serverUrl)).isSuccess) {
       setDialogPurpose(null);
     }
   }
@@ -59,7 +59,7 @@ export function ConnectionCard({ settings }: { settings: SyncSettings }): ReactN
       {dialogPurpose && (
         <ServerAddressDialog
           initialUrl={settings.serverUrl}
-          onSubmit={handleAddress}
+          onSubmit={handleServerUrlSubmit}
           onClose={() => setDialogPurpose(null)}
         />
       )}

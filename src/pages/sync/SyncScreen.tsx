@@ -4,13 +4,13 @@ import { Button } from '../../components/Button';
 import { BackHeader } from '../../components/screen/BackHeader';
 import { Screen } from '../../components/screen/Screen';
 import { useLocalization } from '../../hooks/useLocalization';
+import { useSyncScheduler } from '../../hooks/useSyncScheduler';
 import { getQueryData } from '../../redux/getQueryData';
 import { useSyncSettingsQuery } from '../../redux/queries/syncQueries';
 import { ConnectionCard } from './ConnectionCard';
 import { DevicesSection } from './DevicesSection';
 import { EraseServerCopyCard } from './EraseServerCopyCard';
 import { SyncStatusCard } from './SyncStatusCard';
-import { useSyncScheduler } from './useSyncStatus';
 
 export function SyncScreen(): ReactNode {
   const { t } = useLocalization();

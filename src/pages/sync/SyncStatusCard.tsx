@@ -13,9 +13,9 @@ import { toIsoDate } from '../../domain/calendar/IsoDate';
 import type { SyncStatus } from '../../domain/sync/SyncStatus';
 import { useLocalization } from '../../hooks/useLocalization';
 import { useService } from '../../hooks/useService';
+import { useSyncStatus } from '../../hooks/useSyncStatus';
 import type { Localization } from '../../i18n/createLocalization';
 import { restartSyncWithNewKey } from '../../services/sync/syncSettings';
-import { useSyncStatus } from './useSyncStatus';
 
 const STATE_APPEARANCE = {
   off: { icon: Lock, tone: 'recovery' },

@@ -2,6 +2,7 @@ import { useFormikContext } from 'formik';
 import Add from 'iconsax-react-nativejs/dist/cjs/Add';
 import type { ReactNode } from 'react';
 import { Chip } from '../../../components/Chip';
+import { listTakenNames } from '../../../domain/catalog/listTakenNames';
 import { useCatalog } from '../../../hooks/useCatalog';
 import { useDialogs } from '../../../hooks/useDialogs';
 import { useLocalization } from '../../../hooks/useLocalization';
@@ -30,7 +31,7 @@ export function PlaceField({ name }: { name: string }): ReactNode {
       title: t('catalog.place.add'),
       label: t('catalog.name'),
       placeholder: t('catalog.place.placeholder'),
-      takenNames: places.filter((place) => !place.archived).map((place) => place.name),
+      takenNames: listTakenNames(places),
       onSubmit: createAndSelectPlace,
     });
   }

@@ -4,6 +4,7 @@ import { createNameSchema } from '../../../components/form/inputSchemas';
 import { findById } from '../../../domain/catalog/Catalog';
 import type { CatalogItemType } from '../../../domain/catalog/CatalogItemType';
 import { isSameName } from '../../../domain/catalog/isSameName';
+import { listTakenNames } from '../../../domain/catalog/listTakenNames';
 import { useDialogs } from '../../../hooks/useDialogs';
 import { useLocalization } from '../../../hooks/useLocalization';
 import { useService } from '../../../hooks/useService';
@@ -38,9 +39,7 @@ export function useItemEditor<Item extends NamedItem>(
   const removeItem = useService(removeCatalogItem);
   const [item] = useState(findById(items, itemId));
   // Two devices can create the same name, so an item may always keep its own.
-  const takenNames = items
-    .filter(({ archived, name }) => !archived && !isSameName(name, item?.name ?? ''))
-    .map(({ name }) => name);
+  const takenNames = listTakenNames(items).filter((name) => !isSameName(name, item?.name ?? ''));
 
   async function confirmAndRemove({ id, name }: Item): Promise<boolean> {
     const planResult = await planRemoval(type, id);

@@ -3,10 +3,10 @@ import { ColorDot } from '../../../components/ColorDot';
 import { SegmentedControl } from '../../../components/SegmentedControl';
 import type { CategoryKind } from '../../../domain/catalog/Category';
 import { useCatalog } from '../../../hooks/useCatalog';
+import { useCurrentMonth } from '../../../hooks/useCurrentMonth';
 import { useLocalization } from '../../../hooks/useLocalization';
 import { useRatePeriod } from '../../../hooks/useRatePeriod';
 import type { ScreenProps } from '../../../navigation/RootParamList';
-import { useCurrentMonth } from '../../rates/useCurrentMonth';
 import { CatalogListScreen } from './CatalogListScreen';
 
 const CATEGORY_KINDS: CategoryKind[] = ['hours', 'expense'];

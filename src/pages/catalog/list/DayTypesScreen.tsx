@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 import { IconTile } from '../../../components/IconTile';
+import { CATALOG_ICONS } from '../../../components/catalogIcons';
 import { DAY_APPEARANCE } from '../../../components/day/dayAppearance';
 import { useCatalog } from '../../../hooks/useCatalog';
 import { useLocalization } from '../../../hooks/useLocalization';
 import { describeTemplate } from '../../../i18n/describeTemplate';
 import type { ScreenProps } from '../../../navigation/RootParamList';
-import { CATALOG_ICONS } from '../catalogIcons';
 import { CatalogListScreen } from './CatalogListScreen';
 
 export function DayTypesScreen({ navigation }: ScreenProps<'DayTypes'>): ReactNode {

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { IconTile } from '../../../components/IconTile';
+import { CATALOG_ICONS } from '../../../components/catalogIcons';
 import { useCatalog } from '../../../hooks/useCatalog';
 import { useLocalization } from '../../../hooks/useLocalization';
 import type { ScreenProps } from '../../../navigation/RootParamList';
-import { CATALOG_ICONS } from '../catalogIcons';
 import { CatalogListScreen } from './CatalogListScreen';
 
 export function PlacesScreen({ navigation }: ScreenProps<'Places'>): ReactNode {

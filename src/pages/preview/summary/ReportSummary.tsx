@@ -10,8 +10,8 @@ import { useAppNavigation } from '../../../navigation/useAppNavigation';
 import type { ReportPreview } from '../../../services/report/loadReportPreview';
 import { DayCountsCard } from './DayCountsCard';
 import { ExpensesSection } from './ExpensesSection';
-import { HoursCard } from './HoursCard';
 import { MileageSection } from './MileageSection';
+import { ReportHoursCard } from './ReportHoursCard';
 import { ReportTotalCard } from './ReportTotalCard';
 import { WarningsBanner } from './WarningsBanner';
 
@@ -30,7 +30,7 @@ export function ReportSummary({ report, isOutdated, isArchived }: ReportSummaryP
         <Banner title={t('archives.changed.title')} message={t('archives.changed.message')} />
       )}
       {!isArchived && <WarningsBanner report={report} />}
-      <HoursCard report={report} />
+      <ReportHoursCard report={report} />
       <DayCountsCard dayCounts={report.dayCounts} />
       {!isArchived && report.details.name === '' && (
         <ListCard>

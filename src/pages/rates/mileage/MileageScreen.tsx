@@ -10,12 +10,12 @@ import { getYear } from '../../../domain/calendar/IsoMonth';
 import type { MileageYear } from '../../../domain/mileage/MileageYear';
 import { clampMonth, getYearRange } from '../../../domain/rates/MonthRange';
 import { listTierProgress } from '../../../domain/rates/listTierProgress';
+import { useCurrentMonth } from '../../../hooks/useCurrentMonth';
 import { useLocalization } from '../../../hooks/useLocalization';
 import { useRatePeriod } from '../../../hooks/useRatePeriod';
 import type { ScreenProps } from '../../../navigation/RootParamList';
 import { getQueryData } from '../../../redux/getQueryData';
 import { useYearSummaryQuery } from '../../../redux/queries/reportQueries';
-import { useCurrentMonth } from '../useCurrentMonth';
 import { TierList } from './TierList';
 import { YearCounterCard } from './YearCounterCard';
 

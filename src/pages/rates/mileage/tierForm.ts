@@ -7,7 +7,7 @@ import type { MileageTier } from '../../../domain/mileage/MileageTier';
 import type { Localization } from '../../../i18n/createLocalization';
 
 /** A tier as typed. `toKm` is empty in the last tier. */
-export type TierValues = Record<keyof MileageTier, string>;
+type TierValues = Record<keyof MileageTier, string>;
 
 export interface TierFormValues {
   tiers: TierValues[];

@@ -10,7 +10,7 @@ import { useLocalization } from '../../../hooks/useLocalization';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
 import { CategoryBars } from './CategoryBars';
 
-export function HoursCard({ report }: { report: MonthlyReport }): ReactNode {
+export function ReportHoursCard({ report }: { report: MonthlyReport }): ReactNode {
   const { t, formatHours } = useLocalization();
   const navigation = useAppNavigation();
   const { month, hoursByCategory, totalHours } = report;

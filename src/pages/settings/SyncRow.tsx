@@ -2,8 +2,8 @@ import CloudChange from 'iconsax-react-nativejs/dist/cjs/CloudChange';
 import type { ReactNode } from 'react';
 import { ListRow } from '../../components/ListRow';
 import { useLocalization } from '../../hooks/useLocalization';
+import { useSyncStatus } from '../../hooks/useSyncStatus';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
-import { useSyncStatus } from './useSyncStatus';
 
 export function SyncRow(): ReactNode {
   const { t } = useLocalization();

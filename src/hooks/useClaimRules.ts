@@ -1,11 +1,11 @@
 import { useMemo } from 'react';
-import type { IsoMonth } from '../../domain/calendar/IsoMonth';
-import type { NamedCategory } from '../../domain/catalog/Category';
-import type { CurrencyCode } from '../../domain/money/Cents';
-import type { ClaimRules } from '../../domain/receipt/claimedAmount';
-import { useCatalog } from '../../hooks/useCatalog';
-import { useIsMonthArchived } from '../../hooks/useIsMonthArchived';
-import { useRatePeriod } from '../../hooks/useRatePeriod';
+import type { IsoMonth } from '../domain/calendar/IsoMonth';
+import type { NamedCategory } from '../domain/catalog/Category';
+import type { CurrencyCode } from '../domain/money/Cents';
+import type { ClaimRules } from '../domain/receipt/claimedAmount';
+import { useCatalog } from './useCatalog';
+import { useIsMonthArchived } from './useIsMonthArchived';
+import { useRatePeriod } from './useRatePeriod';
 
 export interface NamedClaimRules extends ClaimRules {
   categories: NamedCategory[];

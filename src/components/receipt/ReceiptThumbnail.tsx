@@ -4,10 +4,10 @@ import DocumentText from 'iconsax-react-nativejs/dist/cjs/DocumentText';
 import ReceiptEdit from 'iconsax-react-nativejs/dist/cjs/ReceiptEdit';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useReceiptFile } from '../../hooks/useReceiptFile';
 import { createStylesHook } from '../../theme/createStylesHook';
 import { RADIUS } from '../../theme/metrics';
 import { useTheme } from '../../theme/useTheme';
-import { useReceiptFile } from './useReceiptFile';
 
 const ICON_SIZE = 22;
 

@@ -1,10 +1,10 @@
 import { useEffect, useState } from 'react';
-import { isPdfPath } from '../../domain/receipt/receiptFiles';
-import { useAppDispatch } from '../../hooks/useAppStore';
-import { watchFileSource } from '../../redux/watchFileSource';
+import { isPdfPath } from '../domain/receipt/receiptFiles';
+import { watchFileSource } from '../redux/watchFileSource';
+import { useAppDispatch } from './useAppStore';
 
 /** `none` is an expense without a receipt; `missing` includes a file that sync has yet to fetch. */
-export type ReceiptFile =
+type ReceiptFile =
   | { kind: 'none' | 'loading' | 'missing' }
   | { kind: 'pdf'; imagePath: string }
   | { kind: 'photo'; source: string };

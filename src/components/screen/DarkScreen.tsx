@@ -2,12 +2,12 @@ import { StatusBar } from 'expo-status-bar';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Column } from '../../components/Stack';
-import type { ScreenChromeProps } from '../../components/screen/ScreenFrame';
-import { useBottomOffset } from '../../components/screen/useBottomOffset';
 import { SPACING } from '../../theme/metrics';
 import { PALETTES } from '../../theme/palettes';
 import { ColorSchemeContext } from '../../theme/useTheme';
+import { Column } from '../Stack';
+import type { ScreenChromeProps } from './ScreenFrame';
+import { useBottomOffset } from './useBottomOffset';
 
 interface DarkScreenProps extends ScreenChromeProps {
   /** Fills the whole screen, behind the header and the footer. */

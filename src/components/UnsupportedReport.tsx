@@ -1,7 +1,7 @@
 import Lock1 from 'iconsax-react-nativejs/dist/cjs/Lock1';
 import type { ReactNode } from 'react';
-import { EmptyState } from '../../components/EmptyState';
-import { useLocalization } from '../../hooks/useLocalization';
+import { useLocalization } from '../hooks/useLocalization';
+import { EmptyState } from './EmptyState';
 
 export function UnsupportedReport(): ReactNode {
   const { t } = useLocalization();

@@ -1,5 +1,0 @@
-import { useSyncStatus } from './useSyncStatus';
-
-export function useIsSyncEnabled(): boolean {
-  return useSyncStatus().state !== 'off';
-}
