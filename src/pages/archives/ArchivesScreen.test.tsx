@@ -7,7 +7,11 @@ import {
 import { enterText, openTab, pressButton } from '../../../test/support/renderApp';
 import { renderPreview } from '../../../test/support/renderPreview';
 import { createReportContext, REPORT_MONTH } from '../../../test/support/reportContext';
-import { listStoredRecords, type SeedRecords } from '../../../test/support/seedRecords';
+import {
+  listStoredRecords,
+  seedRecords,
+  type SeedRecords,
+} from '../../../test/support/seedRecords';
 import { archiveMonth } from '../../services/archives/archiveMonth';
 
 /** Writes `laterRecords` after the snapshot, as sync would. */
@@ -42,6 +46,18 @@ describe('archiving', () => {
     await pressButton('Archive month');
 
     expect(await screen.findByRole('heading', { name: 'Month archived' })).toBeOnTheScreen();
+  });
+
+  it('asks about an unchecked day that was saved after the report was loaded', async () => {
+    const day = createDayEntryFixture({ date: '2027-02-10', status: 'checked' });
+    const context = await renderPreview({ dayEntry: [day] });
+    await pressButton('Previous month');
+    // The app does not observe a write through `context`, so the report on screen stays stale.
+    await seedRecords(context, { dayEntry: [{ ...day, status: 'draft' }] });
+
+    await pressButton('Archive month');
+
+    expect(await screen.findByText('Archive with 1 unchecked day?')).toBeOnTheScreen();
   });
 
   it('offers a backup afterwards', async () => {

@@ -67,6 +67,14 @@ it('does not save a day of more than 24 hours', async () => {
   expect(await listStoredRecords(context, 'dayEntry')).toEqual([]);
 });
 
+it('shows "Not saved" as the status of an invalid day', async () => {
+  await renderDayEditor();
+
+  await enterTwentyFiveHours();
+
+  expect(screen.getByRole('status')).toHaveTextContent('Not saved');
+});
+
 it('stays on an invalid day when another one is tapped', async () => {
   await renderDayEditor();
   await enterTwentyFiveHours();

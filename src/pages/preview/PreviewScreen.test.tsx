@@ -144,6 +144,17 @@ describe('warnings', () => {
     expect(await screen.findByRole('button', { name: 'Reopen' })).toBeOnTheScreen();
   });
 
+  it('warns about a confirmed receipt that is dated in another month', async () => {
+    const receipts = [
+      createReceiptFixture({ id: 'february', date: '2027-02-28' }),
+      createReceiptFixture({ id: 'march', date: '2027-03-01' }),
+    ];
+
+    await renderPreview({ receipt: receipts }, await createTestContext());
+
+    expect(await screen.findByText('Dated in another month: 1')).toBeOnTheScreen();
+  });
+
   it('leads from several unchecked days to their list', async () => {
     await renderPreview();
 

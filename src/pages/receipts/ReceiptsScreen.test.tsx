@@ -74,17 +74,30 @@ describe('importing', () => {
     expect(await screen.findByDisplayValue('Librairie du Parc')).toBeOnTheScreen();
   });
 
-  it('acceptance 12: shows the settings banner without camera access, and still imports', async () => {
-    const context = await renderReceiptsTab();
-    context.adapters.permissions.setPromptResponse('camera', 'denied');
-    const openSettings = jest.spyOn(context.adapters.permissions, 'openSystemSettings');
+  describe('acceptance 12: without camera access', () => {
+    async function denyCameraAccess() {
+      const context = await renderReceiptsTab();
+      context.adapters.permissions.setPromptResponse('camera', 'denied');
+      await pressButton('Scan');
+      return context;
+    }
 
-    await pressButton('Scan');
-    await pressButton(/Camera access is off/);
-    await importThroughSheet(context);
+    it('leads from the banner to system settings', async () => {
+      const { adapters } = await denyCameraAccess();
+      const openSettings = jest.spyOn(adapters.permissions, 'openSystemSettings');
 
-    expect(openSettings).toHaveBeenCalledTimes(1);
-    expect(await screen.findByDisplayValue('Librairie du Parc')).toBeOnTheScreen();
+      await pressButton(/Camera access is off/);
+
+      expect(openSettings).toHaveBeenCalledTimes(1);
+    });
+
+    it('still imports a photo', async () => {
+      const context = await denyCameraAccess();
+
+      await importThroughSheet(context);
+
+      expect(await screen.findByDisplayValue('Librairie du Parc')).toBeOnTheScreen();
+    });
   });
 });
 

@@ -43,9 +43,14 @@ function getClaimField() {
 }
 
 describe('the claimed amount', () => {
-  it('acceptance 5: suggests 20.00 for books at 50%, and keeps a typed 35.00', async () => {
-    const context = await renderReview(HALF_PRICE_BOOKS);
+  it('acceptance 5: is suggested as 20.00 for books at 50%', async () => {
+    await renderReview(HALF_PRICE_BOOKS);
+
     expect(getClaimField()).toHaveDisplayValue('€20.00');
+  });
+
+  it('acceptance 5: is stored as typed', async () => {
+    const context = await renderReview(HALF_PRICE_BOOKS);
 
     await enterText('Claimed amount', '35.00');
     await pressButton('Confirm');
