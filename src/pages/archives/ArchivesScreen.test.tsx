@@ -65,7 +65,7 @@ describe('archiving', () => {
     await pressButton('Archive month');
     await pressButton('Archive anyway');
 
-    await pressButton('Back up');
+    await pressButton('Go to backup');
 
     expect(await screen.findByRole('heading', { name: 'Data' })).toBeOnTheScreen();
   });

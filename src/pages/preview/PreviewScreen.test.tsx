@@ -58,7 +58,7 @@ describe('report', () => {
   it('lists an unconfirmed receipt without an amount', async () => {
     await renderWithUnconfirmedReceipt();
 
-    const name = '1, Café Central, Not counted, Needs review, 1 Mar, Books';
+    const name = '1, Café Central, Not counted, Needs review, 1 Mar 2027, Books';
     expect(await screen.findByRole('button', { name })).toBeOnTheScreen();
   });
 
