@@ -9,20 +9,14 @@ import { Dialog } from './Dialog';
 
 interface ProgressDialogProps extends RunningOperation {
   title: string;
-  message?: string;
 }
 
-export function ProgressDialog({
-  title,
-  message,
-  progress,
-  onCancel,
-}: ProgressDialogProps): ReactNode {
+export function ProgressDialog({ title, progress, onCancel }: ProgressDialogProps): ReactNode {
   const { t, formatPercentage } = useLocalization();
   const fraction = progress?.totalCount ? progress.completedCount / progress.totalCount : 0;
   const percentage = Math.round(fraction * 100);
   return (
-    <Dialog title={title} message={message} onClose={onCancel}>
+    <Dialog title={title} onClose={onCancel}>
       <Column
         accessible
         role="progressbar"
