@@ -1,4 +1,4 @@
-import type { Locator, Page } from '@playwright/test';
+import type { Page } from '@playwright/test';
 import { openApp } from './support/phoneActions';
 import { enterText, openTab, pressButton } from './support/screenActions';
 import { expect, test } from './support/test';
