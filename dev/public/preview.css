@@ -63,7 +63,17 @@ body,
     url('status-icons.svg') right 30px top 56% no-repeat;
 }
 
+/* react-native-safe-area-context reports the size of the root element as that of the screen. */
+html:has(.preview-framed),
+.preview-framed .phone {
+  flex: none;
+  width: 390px;
+  height: min(844px, 100vh - 48px);
+}
+
 .preview-framed {
+  position: fixed;
+  inset: 0;
   align-items: center;
   justify-content: center;
   gap: 48px;
@@ -72,8 +82,6 @@ body,
 }
 
 .preview-framed .phone {
-  flex: 0 0 390px;
-  height: min(844px, 100vh - 48px);
   border-radius: 46px;
   color-scheme: normal;
   box-shadow:

@@ -1,5 +1,6 @@
 import { createNodeCryptography } from '../support/adapters/createNodeCryptography';
 import { openApp, restartApp } from './support/phoneActions';
+import { getButton, openTab, pressButton } from './support/screenActions';
 import { expect, test } from './support/test';
 
 async function countStoredReceipts() {
@@ -83,4 +84,14 @@ test('a message sealed by expo-crypto opens with node:crypto', async ({ page }) 
 
   const plaintext = await nodeCipher.decryptBytes(Uint8Array.from(sealedBytes), Uint8Array.of(9));
   expect([...plaintext]).toEqual([1, 2, 3]);
+});
+
+test('a sheet has the width of the phone frame in a wide window', async ({ page }) => {
+  await page.setViewportSize({ width: 1280, height: 920 });
+  await openApp(page, 'onboarded');
+  await openTab(page, 'Month');
+
+  await pressButton(page, 'Select days');
+
+  await expect(getButton(page, 'Apply')).toHaveCSS('width', '354px');
 });
