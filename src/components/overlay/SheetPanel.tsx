@@ -125,7 +125,9 @@ export function SheetPanel({
                   />
                 )}
               </Row>
-              <ScrollView style={styles.scrollView}>{children}</ScrollView>
+              <ScrollView style={styles.scrollView} contentContainerStyle={styles.content}>
+                {children}
+              </ScrollView>
               {Boolean(footer) && <ButtonRow>{footer}</ButtonRow>}
             </Column>
           </SurfaceContext>
@@ -157,5 +159,5 @@ const useStyles = createStylesHook((colors) => ({
     backgroundColor: colors.divider,
   },
   content: { paddingHorizontal: SPACING.gutter },
-  scrollView: { flexGrow: 0 },
+  scrollView: { flexGrow: 0, marginHorizontal: -SPACING.gutter },
 }));

@@ -13,6 +13,7 @@ import { useLocalization } from '../../hooks/useLocalization';
 import { useService } from '../../hooks/useService';
 import { useUndoToast } from '../../hooks/useUndoToast';
 import { applyActionToDays } from '../../services/days/applyActionToDays';
+import { SPACING } from '../../theme/metrics';
 import { CalendarSheet } from './CalendarSheet';
 import { formatDayRanges } from './formatDayRanges';
 
@@ -79,7 +80,7 @@ export function MultiDaySheet({ isOpen, monthName, days, onClose }: MultiDayShee
         />
       }
     >
-      <ChipStrip parentPadding={0} label={t('month.multiDay.apply')}>
+      <ChipStrip parentPadding={SPACING.gutter} label={t('month.multiDay.apply')}>
         {BUILT_IN_ACTIONS.map((kind) => (
           <Chip
             key={kind}

@@ -53,7 +53,7 @@ export function ReceiptPhotoCard({ form, source }: ReceiptPhotoCardProps): React
 
 const useStyles = createStylesHook((colors) => ({
   card: {
-    minHeight: 170,
+    minHeight: 140,
     flexGrow: 1,
     overflow: 'hidden',
     borderRadius: RADIUS.card,
