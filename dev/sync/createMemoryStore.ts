@@ -59,7 +59,7 @@ export function createMemoryStore(quotaBytes = DEFAULT_ACCOUNT_QUOTA_BYTES): Syn
         return stored && { updatedAt: stored.updatedAt, payloadBytes: stored.payload.length };
       });
       const account = reserveBytes(tokenHash, plan.addedBytes);
-      for (const record of [...plan.newRecords, ...plan.replacementRecords]) {
+      for (const record of plan.acceptedRecords) {
         account.lastChangedAt = Math.max(Date.now(), account.lastChangedAt + 1);
         account.records.set(record.id, { ...record, changedAt: account.lastChangedAt });
       }

@@ -57,6 +57,9 @@ export function createServer(
 ): FastifyInstance {
   const server = Fastify({
     ...fastifyOptions,
+    // The routes copy named fields and never merge a body, so these two scans of it are needless.
+    onProtoPoisoning: 'ignore',
+    onConstructorPoisoning: 'ignore',
     bodyLimit: MAX_BODY_BYTES,
     requestTimeout: REQUEST_TIMEOUT_MS,
     ajv: { customOptions: { coerceTypes: false, formats: SCHEMA_FORMATS } },

@@ -6,8 +6,7 @@ export interface StoredVersion {
 }
 
 interface RecordWritePlan {
-  newRecords: StoredRecord[];
-  replacementRecords: StoredRecord[];
+  acceptedRecords: StoredRecord[];
   /** The change in the account's usage, which is negative when payloads shrink. */
   addedBytes: number;
 }
@@ -17,14 +16,14 @@ export function planRecordWrite(
   records: StoredRecord[],
   findStoredVersion: (id: string) => StoredVersion | undefined,
 ): RecordWritePlan {
-  const plan: RecordWritePlan = { newRecords: [], replacementRecords: [], addedBytes: 0 };
+  const plan: RecordWritePlan = { acceptedRecords: [], addedBytes: 0 };
   for (const record of records) {
     const storedVersion = findStoredVersion(record.id);
     if (!storedVersion) {
-      plan.newRecords.push(record);
+      plan.acceptedRecords.push(record);
       plan.addedBytes += record.payload.length + ROW_OVERHEAD_BYTES;
     } else if (record.updatedAt > storedVersion.updatedAt) {
-      plan.replacementRecords.push(record);
+      plan.acceptedRecords.push(record);
       plan.addedBytes += record.payload.length - storedVersion.payloadBytes;
     }
   }

@@ -15,14 +15,10 @@ const SELECT_VERSIONS = `
     FROM records WHERE account_id = $1 AND id = pushed.id LIMIT 1
   ) AS stored`;
 
-// A list of one empty payload splits into no elements, which unnest pads with NULL.
-const INSERT_RECORDS = `
-  INSERT INTO records (account_id, id, updated_at, changed_at, payload)
-  SELECT $1, id, updated_at::bigint, $2::bigint + position, coalesce(payload, '')
-  FROM unnest(string_to_array($3, ','), string_to_array($4, ','), string_to_array($5, ','))
-    WITH ORDINALITY AS pushed (id, updated_at, payload, position)`;
+const INSERT_NEW_RECORDS = 'SELECT insert_new_records($1, $2, $3, $4, $5) AS "isInserted"';
 
-const REPLACE_RECORDS = `${INSERT_RECORDS}
+const UPSERT_RECORDS = `
+  INSERT INTO records SELECT * FROM build_record_rows($1, $2, $3, $4, $5)
   ON CONFLICT (account_id, id) DO UPDATE SET (updated_at, changed_at, payload) =
     (excluded.updated_at, excluded.changed_at, excluded.payload)`;
 
@@ -50,33 +46,47 @@ function joinField(records: StoredRecord[], field: keyof StoredRecord): string {
   return records.map((record) => record[field]).join(',');
 }
 
+async function selectVersions(
+  client: PoolClient,
+  account: Account,
+  records: StoredRecord[],
+): Promise<Map<string, StoredVersion>> {
+  const { rows } = await client.query<StoredVersion & { id: string }>(SELECT_VERSIONS, [
+    account.id,
+    joinField(records, 'id'),
+  ]);
+  return new Map(rows.map((row) => [row.id, row]));
+}
+
 /** The caller holds the account's row lock, so no other write falls between the statements. */
 export async function upsertRecords(
   client: PoolClient,
   account: Account,
   records: StoredRecord[],
 ): Promise<UpsertResult> {
-  let lastChangedAt = account.lastChangedAt;
+  const baseTime = Math.max(Date.now(), account.lastChangedAt);
 
-  async function writeRecords(name: string, text: string, batch: StoredRecord[]): Promise<void> {
-    if (batch.length === 0) {
-      return;
-    }
-    const baseTime = Math.max(Date.now(), lastChangedAt);
-    const lists = (['id', 'updatedAt', 'payload'] as const).map((field) => joinField(batch, field));
-    await client.query({ name, text, values: [account.id, baseTime, ...lists] });
-    lastChangedAt = baseTime + batch.length;
+  function listParameters(batch: StoredRecord[]): unknown[] {
+    const fields = ['id', 'updatedAt', 'payload'] as const;
+    return [account.id, baseTime, ...fields.map((field) => joinField(batch, field))];
   }
 
-  const { rows } = await client.query<StoredVersion & { id: string }>(SELECT_VERSIONS, [
-    account.id,
-    joinField(records, 'id'),
-  ]);
-  const versionsById = new Map(rows.map((row) => [row.id, row]));
-  const plan = planRecordWrite(records, (id) => versionsById.get(id));
-  await writeRecords('insert-records', INSERT_RECORDS, plan.newRecords);
-  await writeRecords('replace-records', REPLACE_RECORDS, plan.replacementRecords);
-  return { addedBytes: plan.addedBytes, lastChangedAt };
+  // Full pages come from a first sync, whose records are all new and need no version lookup.
+  const insertion = await client.query<{ isInserted: boolean }>({
+    name: 'insert-new-records',
+    text: INSERT_NEW_RECORDS,
+    values: listParameters(records),
+  });
+  const isInserted = insertion.rows[0]?.isInserted;
+  const versionsById = isInserted ? undefined : await selectVersions(client, account, records);
+  const { acceptedRecords, addedBytes } = planRecordWrite(records, (id) => versionsById?.get(id));
+  if (acceptedRecords.length === 0) {
+    return { addedBytes, lastChangedAt: account.lastChangedAt };
+  }
+  if (!isInserted) {
+    await client.query(UPSERT_RECORDS, listParameters(acceptedRecords));
+  }
+  return { addedBytes, lastChangedAt: baseTime + acceptedRecords.length };
 }
 
 export async function selectRecordPage(

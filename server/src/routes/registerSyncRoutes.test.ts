@@ -32,6 +32,17 @@ describeEachStore((createClient) => {
       expect((await client.pullPage()).records).toMatchObject([{ payload: expectedPayload }]);
     });
 
+    it('stores the new records of a page that also repeats a stored one', async () => {
+      const client = createClient();
+      const storedRecord = createRecord({ id: 'stored' });
+      const newRecord = createRecord({ id: 'new' });
+      await client.pushRecords([storedRecord]);
+
+      await client.pushRecords([newRecord, storedRecord]);
+
+      expect((await client.pullPage()).records).toEqual([storedRecord, newRecord]);
+    });
+
     it('stores the latest version of an id that one request repeats', async () => {
       const client = createClient();
       const latestRecord = createRecord({ updatedAt: '2027-03-19T10:00:00.000Z', payload: 'BBBB' });
