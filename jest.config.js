@@ -1,3 +1,5 @@
+const { availableParallelism } = require('node:os');
+
 // These packages ship ES modules or Flow types, which Jest must transform.
 const TRANSFORMED_PACKAGES = [
   '(jest-)?react-native',
@@ -61,6 +63,8 @@ function createTimeZoneProject(timeZone) {
 }
 
 module.exports = {
+  // Jest's default would leave one of two cores idle.
+  maxWorkers: Math.max(2, availableParallelism() - 1),
   testTimeout: 120_000,
   workerIdleMemoryLimit: '1500MB',
   projects: [
