@@ -6,6 +6,7 @@ import type { ScreenshotOptions } from './parseOptions';
 
 /** At a tablet's width the preview would otherwise show a phone frame and the panel. */
 const FRAMELESS_CSS = `
+  html:has(#root) { width: 100%; height: 100%; }
   #root .panel { display: none; }
   #root .phone { flex: 1; height: 100%; border-radius: 0; box-shadow: none; }`;
 
