@@ -1,6 +1,6 @@
 import { Portal } from '@gorhom/portal';
 import { BlurView } from 'expo-blur';
-import type { ReactNode } from 'react';
+import { useId, type ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, { FadeIn } from 'react-native-reanimated';
@@ -28,11 +28,14 @@ const FADE_DURATION_MS = 140;
 export function Dialog({ title, message, onClose, children }: DialogProps): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  // The portal host sets no keys, so an overlay would inherit the state of one that unmounts.
+  const portalKey = useId();
   useModalRegistration(true);
   useBackButton(true, onClose);
   return (
     <Portal>
       <Animated.View
+        key={portalKey}
         role="dialog"
         aria-modal
         aria-label={title}

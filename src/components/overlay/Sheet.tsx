@@ -1,5 +1,5 @@
 import { Portal } from '@gorhom/portal';
-import { useEffect, useState, type ReactNode } from 'react';
+import { useEffect, useId, useState, type ReactNode } from 'react';
 import { Keyboard } from 'react-native';
 import { useBackButton } from '../../hooks/useBackButton';
 import { TIMING } from '../../theme/metrics';
@@ -9,6 +9,8 @@ import { SheetPanel, type SheetProps } from './SheetPanel';
 /** A bottom sheet. It stays mounted after `isOpen` turns false until it has slid out. */
 export function Sheet(props: SheetProps): ReactNode {
   const { isOpen, onClose, isModal = true } = props;
+  // The portal host sets no keys, so an overlay would inherit the state of one that unmounts.
+  const portalKey = useId();
   const [isMounted, setIsMounted] = useState(isOpen);
   if (isOpen && !isMounted) {
     setIsMounted(true);
@@ -28,7 +30,7 @@ export function Sheet(props: SheetProps): ReactNode {
   return (
     isMounted && (
       <Portal>
-        <SheetPanel {...props} isModal={isModal} />
+        <SheetPanel key={portalKey} {...props} isModal={isModal} />
       </Portal>
     )
   );
