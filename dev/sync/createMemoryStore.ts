@@ -1,9 +1,13 @@
 import { randomUUID } from 'node:crypto';
-import { ROW_OVERHEAD_BYTES, type ChangedRecord, type SyncStore } from '../../server/src/SyncStore';
+import {
+  MAX_PAGE_DECODED_BYTES,
+  ROW_OVERHEAD_BYTES,
+  type ChangedRecord,
+  type SyncStore,
+} from '../../server/src/SyncStore';
 import { AccountErasedError, QuotaExceededError } from '../../server/src/errors';
-import { planRecordWrite } from '../../server/src/planRecordWrite';
 import { DEFAULT_ACCOUNT_QUOTA_BYTES } from '../../server/src/readConfiguration';
-import { MAX_PAGE_PAYLOAD_BYTES, MAX_PAGE_RECORD_COUNT } from '../../src/api/syncProtocol';
+import { MAX_PAGE_RECORD_COUNT } from '../../src/api/syncProtocol';
 
 interface MemoryAccount {
   id: string;
@@ -17,7 +21,7 @@ function createAccount(): MemoryAccount {
   return { id: randomUUID(), lastChangedAt: 0, usedBytes: 0, records: new Map(), media: new Map() };
 }
 
-function getUsage(content: string | Buffer | undefined): number {
+function getUsage(content: Buffer | undefined): number {
   return content === undefined ? 0 : content.length + ROW_OVERHEAD_BYTES;
 }
 
@@ -25,7 +29,7 @@ function takePage(records: ChangedRecord[]): ChangedRecord[] {
   let runningBytes = 0;
   return records.slice(0, MAX_PAGE_RECORD_COUNT).filter((record, index) => {
     runningBytes += record.payload.length;
-    return index === 0 || runningBytes <= MAX_PAGE_PAYLOAD_BYTES;
+    return index === 0 || runningBytes <= MAX_PAGE_DECODED_BYTES;
   });
 }
 
@@ -54,12 +58,16 @@ export function createMemoryStore(quotaBytes = DEFAULT_ACCOUNT_QUOTA_BYTES): Syn
   return {
     async saveRecords(tokenHash, records) {
       const storedRecords = findAccount(tokenHash)?.records;
-      const plan = planRecordWrite(records, (id) => {
-        const stored = storedRecords?.get(id);
-        return stored && { updatedAt: stored.updatedAt, payloadBytes: stored.payload.length };
-      });
-      const account = reserveBytes(tokenHash, plan.addedBytes);
-      for (const record of plan.acceptedRecords) {
+      const laterRecords = records.filter(
+        ({ id, updatedAt }) => updatedAt > (storedRecords?.get(id)?.updatedAt ?? -Infinity),
+      );
+      const addedBytes = laterRecords.reduce(
+        (total, { id, payload }) =>
+          total + getUsage(payload) - getUsage(storedRecords?.get(id)?.payload),
+        0,
+      );
+      const account = reserveBytes(tokenHash, addedBytes);
+      for (const record of laterRecords) {
         account.lastChangedAt = Math.max(Date.now(), account.lastChangedAt + 1);
         account.records.set(record.id, { ...record, changedAt: account.lastChangedAt });
       }

@@ -2,8 +2,8 @@ import { createEncryptedRecordFixture as createRecord } from '../../test/support
 import { describeEachStore } from '../../test/support/sync/describeEachStore';
 
 const QUOTA_BYTES = 10_000;
-const OVER_HALF_QUOTA_PAYLOAD = 'A'.repeat(6_000);
 const OVER_HALF_QUOTA_CONTENT = Buffer.alloc(6_000);
+const OVER_HALF_QUOTA_PAYLOAD = OVER_HALF_QUOTA_CONTENT.toString('base64');
 const LATER_TIME = '2027-03-19T10:00:00.000Z';
 
 describeEachStore((createClient) => {

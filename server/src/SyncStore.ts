@@ -1,3 +1,8 @@
+import { MAX_PAGE_PAYLOAD_BYTES } from '../../src/api/syncProtocol';
+
+/** The page limit before base64 encoding. The margin in that limit covers the padding. */
+export const MAX_PAGE_DECODED_BYTES = (MAX_PAGE_PAYLOAD_BYTES / 4) * 3;
+
 /** Charged against the quota for each record and media part, so that empty ones count too. */
 export const ROW_OVERHEAD_BYTES = 256;
 
@@ -5,7 +10,7 @@ export interface StoredRecord {
   id: string;
   /** Milliseconds since the epoch, by the device's clock. */
   updatedAt: number;
-  payload: string;
+  payload: Buffer;
 }
 
 export interface ChangedRecord extends StoredRecord {

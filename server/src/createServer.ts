@@ -14,7 +14,6 @@ import { HttpError } from './errors';
 import { DEFAULT_RATE_LIMIT_PER_MINUTE } from './readConfiguration';
 import { registerMediaRoutes } from './routes/registerMediaRoutes';
 import { registerSyncRoutes } from './routes/registerSyncRoutes';
-import { SCHEMA_FORMATS } from './routes/schemas';
 
 const REQUEST_TIMEOUT_MS = 300_000;
 
@@ -62,7 +61,7 @@ export function createServer(
     onConstructorPoisoning: 'ignore',
     bodyLimit: MAX_BODY_BYTES,
     requestTimeout: REQUEST_TIMEOUT_MS,
-    ajv: { customOptions: { coerceTypes: false, formats: SCHEMA_FORMATS } },
+    ajv: { customOptions: { coerceTypes: false } },
     // The router's default limit of 100 characters is below the length of a valid media id.
     routerOptions: { maxParamLength: 1024 },
   });

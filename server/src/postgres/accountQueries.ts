@@ -1,16 +1,16 @@
 import type { Pool, PoolClient } from 'pg';
-import { AccountErasedError, QuotaExceededError } from '../errors';
+import { AccountErasedError } from '../errors';
+import { callSqlFunction } from './callSqlFunction';
 
 export interface Account {
   id: number;
   publicId: string;
   lastChangedAt: number;
-  usedBytes: number;
   isErased: boolean;
 }
 
 const ACCOUNT_COLUMNS = `id, public_id AS "publicId", last_changed_at AS "lastChangedAt",
-  used_bytes AS "usedBytes", is_erased AS "isErased"`;
+  is_erased AS "isErased"`;
 
 export async function findAccount(pool: Pool, tokenHash: string): Promise<Account | undefined> {
   const { rows } = await pool.query<Account>({
@@ -24,25 +24,14 @@ export async function findAccount(pool: Pool, tokenHash: string): Promise<Accoun
   return rows[0];
 }
 
-/** Creates the account if necessary. The no-op update takes the row lock of an existing one. */
-async function lockAccount(client: PoolClient, tokenHash: string): Promise<Account> {
-  const { rows } = await client.query<Account>({
-    name: 'lock-account',
-    text: `INSERT INTO accounts (token_hash) VALUES ($1)
-      ON CONFLICT (token_hash) DO UPDATE SET is_erased = false WHERE NOT accounts.is_erased
-      RETURNING ${ACCOUNT_COLUMNS}`,
+function lockAccount(client: PoolClient, tokenHash: string): Promise<Account> {
+  return callSqlFunction(client, {
+    text: `SELECT ${ACCOUNT_COLUMNS} FROM lock_account($1)`,
     values: [tokenHash],
   });
-  if (!rows[0]) {
-    throw new AccountErasedError();
-  }
-  return rows[0];
 }
 
-/**
- * Runs `operation` in a transaction that holds the account's row lock. Writes to one account
- * therefore commit in the order of their change times, whichever process handles them.
- */
+/** Runs `operation` in a transaction that holds the account's row lock. */
 export async function runWithAccountLock<Result>(
   pool: Pool,
   tokenHash: string,
@@ -63,20 +52,14 @@ export async function runWithAccountLock<Result>(
   }
 }
 
-/** Adds a write to the account's totals. A write that frees space is accepted even over quota. */
-export async function updateAccountUsage(
+export async function addAccountUsage(
   client: PoolClient,
   account: Account,
-  write: { addedBytes: number; quotaBytes: number; lastChangedAt?: number },
+  { addedBytes, quotaBytes }: { addedBytes: number; quotaBytes: number },
 ): Promise<void> {
-  const usedBytes = account.usedBytes + write.addedBytes;
-  if (write.addedBytes > 0 && usedBytes > write.quotaBytes) {
-    throw new QuotaExceededError(write.quotaBytes);
-  }
-  await client.query({
-    name: 'update-account-usage',
-    text: 'UPDATE accounts SET used_bytes = $2, last_changed_at = $3 WHERE id = $1',
-    values: [account.id, usedBytes, write.lastChangedAt ?? account.lastChangedAt],
+  await callSqlFunction(client, {
+    text: 'SELECT update_account($1, $2, $3)',
+    values: [account.id, addedBytes, quotaBytes],
   });
 }
 

@@ -1,14 +1,9 @@
 import type { SyncStore } from '../SyncStore';
 import { DEFAULT_ACCOUNT_QUOTA_BYTES } from '../readConfiguration';
-import {
-  eraseAccount,
-  findAccount,
-  runWithAccountLock,
-  updateAccountUsage,
-} from './accountQueries';
+import { addAccountUsage, eraseAccount, findAccount, runWithAccountLock } from './accountQueries';
 import { deleteMedia, selectMedia, selectMediaUsage, upsertMedia } from './mediaQueries';
 import { openPool } from './openPool';
-import { selectRecordPage, upsertRecords } from './recordQueries';
+import { saveRecords, selectRecordPage } from './recordQueries';
 
 export async function openPostgresStore(
   databaseUrl: string,
@@ -17,12 +12,7 @@ export async function openPostgresStore(
   const pool = await openPool(databaseUrl);
 
   return {
-    saveRecords: (tokenHash, records) =>
-      runWithAccountLock(pool, tokenHash, async (client, account) => {
-        const result = await upsertRecords(client, account, records);
-        await updateAccountUsage(client, account, { ...result, quotaBytes });
-        return { accountId: account.publicId };
-      }),
+    saveRecords: (tokenHash, records) => saveRecords(pool, tokenHash, records, quotaBytes),
 
     async listChangedRecords(tokenHash, since) {
       const account = await findAccount(pool, tokenHash);
@@ -35,7 +25,7 @@ export async function openPostgresStore(
     saveMedia: (tokenHash, mediaId, content) =>
       runWithAccountLock(pool, tokenHash, async (client, account) => {
         const result = await upsertMedia(client, account, mediaId, content);
-        await updateAccountUsage(client, account, { ...result, quotaBytes });
+        await addAccountUsage(client, account, { ...result, quotaBytes });
       }),
 
     async findMedia(tokenHash, mediaId) {
@@ -51,7 +41,7 @@ export async function openPostgresStore(
     deleteMedia: (tokenHash, mediaId) =>
       runWithAccountLock(pool, tokenHash, async (client, account) => {
         const result = await deleteMedia(client, account, mediaId);
-        await updateAccountUsage(client, account, { ...result, quotaBytes });
+        await addAccountUsage(client, account, { ...result, quotaBytes });
       }),
 
     eraseAccount: (tokenHash) => runWithAccountLock(pool, tokenHash, eraseAccount),

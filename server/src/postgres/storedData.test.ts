@@ -7,7 +7,7 @@ import {
 import { startPairedDevices, syncInOrder } from '../../../test/support/sync/pairDevices';
 
 const SELECT_DECODED_ROWS = `
-  SELECT id, encode(decode(payload, 'base64'), 'escape') FROM records
+  SELECT id, encode(payload, 'escape') FROM records
   UNION ALL SELECT id, encode(content, 'escape') FROM media`;
 const RECEIPT = createReceiptFixture({ merchant: 'Librairie du Parc', invoiceAmount: 98_989_898 });
 

@@ -61,6 +61,8 @@ describeEachStore((createClient) => {
       { updatedAt: '2027-03-18' },
       { updatedAt: '2027-03-18T10:00:00' },
       { updatedAt: '2027-02-30T10:00:00Z' },
+      { updatedAt: '2027-13-01T10:00:00Z' },
+      { updatedAt: '2027-03-18T25:00:00Z' },
       { updatedAt: '2016-12-31T23:59:60Z' },
       { payload: 'not base64' },
       { payload: 'AA,A' },
@@ -76,6 +78,26 @@ describeEachStore((createClient) => {
 
       expect(response.statusCode).toBe(400);
       expect((await client.pullPage()).records).toEqual([]);
+    });
+
+    it('keeps payloads of different lengths apart', async () => {
+      const client = createClient();
+      const records = ['QQ==', '', 'QkJCQkI=', '/wAA'].map((payload, index) =>
+        createRecord({ id: `record-${index}`, payload }),
+      );
+
+      await client.pushRecords(records);
+
+      expect((await client.pullPage()).records).toEqual(records);
+    });
+
+    it('reports no next page after a push whose last record is outdated', async () => {
+      const client = createClient();
+      await client.pushRecords([createRecord({ id: 'stored' })]);
+
+      await client.pushRecords([createRecord({ id: 'new' }), createRecord({ id: 'stored' })]);
+
+      expect((await client.pullPage()).hasNextPage).toBe(false);
     });
 
     it('stores an empty payload', async () => {

@@ -9,10 +9,14 @@ import type { StoredRecord, SyncStore } from '../SyncStore';
 import { InvalidRequestError } from '../errors';
 import { PULL_SCHEMA, PUSH_SCHEMA } from './schemas';
 
-/** The `date-time` format admits values that `Date` does not, such as a leap second. */
+/** `Date` reads 30 February as a day in March. */
+function isCalendarDate(isoDate: string): boolean {
+  return new Date(isoDate).getUTCDate() === Number(isoDate.slice(-2));
+}
+
 function parseTime(isoTime: string): number {
   const time = Date.parse(isoTime);
-  if (Number.isNaN(time)) {
+  if (Number.isNaN(time) || !isCalendarDate(isoTime.slice(0, isoTime.indexOf('T')))) {
     throw new InvalidRequestError(`"${isoTime}" is not a supported ISO 8601 time`);
   }
   return time;
@@ -22,11 +26,21 @@ function formatTime(time: number): string {
   return new Date(time).toISOString();
 }
 
+/** `Buffer.from` skips invalid characters. A round trip finds them faster than a pattern does. */
+function decodePayload({ id, payload }: EncryptedRecord): Buffer {
+  const bytes = Buffer.from(payload, 'base64');
+  if (bytes.toString('base64') !== payload) {
+    throw new InvalidRequestError(`The payload of record "${id}" is not padded base64`);
+  }
+  return bytes;
+}
+
 /** Keeps the latest version of an id that occurs more than once. */
 function parseRecords(records: EncryptedRecord[]): StoredRecord[] {
   const recordsById = new Map<string, StoredRecord>();
-  for (const { id, updatedAt, payload } of records) {
-    const record = { id, updatedAt: parseTime(updatedAt), payload };
+  for (const pushedRecord of records) {
+    const { id, updatedAt } = pushedRecord;
+    const record = { id, updatedAt: parseTime(updatedAt), payload: decodePayload(pushedRecord) };
     const previousRecord = recordsById.get(id);
     if (!previousRecord || record.updatedAt > previousRecord.updatedAt) {
       recordsById.set(id, record);
@@ -55,7 +69,7 @@ export async function registerSyncRoutes(
         records: page.records.map(({ id, updatedAt, payload }) => ({
           id,
           updatedAt: formatTime(updatedAt),
-          payload,
+          payload: payload.toString('base64'),
         })),
         nextSince: formatTime(page.records.at(-1)?.changedAt ?? since),
         hasNextPage: page.hasNextPage,

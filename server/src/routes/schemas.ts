@@ -1,12 +1,10 @@
 import { MAX_PAGE_RECORD_COUNT } from '../../../src/api/syncProtocol';
 
 const ID_SCHEMA = { type: 'string', pattern: '^[A-Za-z0-9_-]{1,128}$' };
-const TIME_SCHEMA = { type: 'string', format: 'date-time' };
-const BASE64_SCHEMA = { type: 'string', format: 'base64' };
-
-export const SCHEMA_FORMATS = {
-  // A round trip is stricter and several times faster than a regular expression.
-  base64: (text: string) => Buffer.from(text, 'base64').toString('base64') === text,
+// parseTime checks the values. The `date-time` format would repeat that work.
+const TIME_SCHEMA = {
+  type: 'string',
+  pattern: String.raw`^\d{4}-\d\d-\d\dT\d\d:\d\d:\d\d(\.\d+)?(Z|[+-]\d\d:?\d\d)$`,
 };
 
 export const PUSH_SCHEMA = {
@@ -20,7 +18,7 @@ export const PUSH_SCHEMA = {
         items: {
           type: 'object',
           required: ['id', 'updatedAt', 'payload'],
-          properties: { id: ID_SCHEMA, updatedAt: TIME_SCHEMA, payload: BASE64_SCHEMA },
+          properties: { id: ID_SCHEMA, updatedAt: TIME_SCHEMA, payload: { type: 'string' } },
         },
       },
     },
