@@ -12,11 +12,12 @@ export function createBrowserSqlite(fileStorage: FileStorage): Sqlite {
       const database = (await fileStorage.getFileSize(uri))
         ? await deserializeDatabaseAsync(await fileStorage.readBytes(uri))
         : await openDatabaseAsync(':memory:', { useNewConnection: true });
+      const connection = createSqliteConnection(database);
       return {
-        ...createSqliteConnection(database),
+        ...connection,
         async close() {
           await fileStorage.writeBytes(uri, await database.serializeAsync());
-          await database.closeAsync();
+          await connection.close();
         },
       };
     },

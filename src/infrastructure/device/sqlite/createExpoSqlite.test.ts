@@ -4,22 +4,33 @@ import { createExpoSqlite } from './createExpoSqlite';
 jest.mock('expo-sqlite', () => ({ openDatabaseAsync: jest.fn() }));
 
 async function openConnection(executeForRawResultAsync) {
-  const statement = { executeForRawResultAsync, finalizeAsync: jest.fn() };
-  openDatabaseAsync.mockResolvedValue({ prepareAsync: async () => statement });
+  const statement = { executeForRawResultAsync, finalizeAsync: jest.fn().mockResolvedValue() };
+  openDatabaseAsync.mockResolvedValue({
+    prepareAsync: async () => statement,
+    closeAsync: jest.fn(),
+  });
   return { statement, connection: await createExpoSqlite().openAppDatabase() };
 }
 
-it('reads all rows before it finalises the statement', async () => {
-  const { connection, statement } = await openConnection(async () => ({
-    async getAllAsync() {
-      await Promise.resolve();
-      return statement.finalizeAsync.mock.calls.length === 0 ? [['Campus', 42]] : [];
-    },
+it('returns the rows as arrays of column values', async () => {
+  const { connection } = await openConnection(async () => ({
+    getAllAsync: async () => [['Campus', 42]],
   }));
 
   expect(await connection.executeQuery('SELECT name, km FROM places', [])).toEqual([
     ['Campus', 42],
   ]);
+});
+
+it('finalises its statements when it closes', async () => {
+  const { connection, statement } = await openConnection(async () => ({
+    getAllAsync: async () => [],
+  }));
+  await connection.executeQuery('DELETE FROM places', []);
+
+  await connection.close();
+
+  expect(statement.finalizeAsync).toHaveBeenCalledTimes(1);
 });
 
 it('finalises a statement that fails', async () => {

@@ -1,21 +1,22 @@
 import type { SQLiteDatabase } from 'expo-sqlite';
 import type { SqliteConnection, SqlValue } from './Sqlite';
+import { createStatementCache } from './createStatementCache';
 
 export function createSqliteConnection(database: SQLiteDatabase): SqliteConnection {
+  const statementCache = createStatementCache(database);
   return {
     executeScript: (sql) => database.execAsync(sql),
 
-    async executeQuery(sql, parameters) {
-      const statement = await database.prepareAsync(sql);
-      try {
+    executeQuery: (sql, parameters) =>
+      statementCache.runWithStatement(sql, async (statement) => {
         const result =
           await statement.executeForRawResultAsync<Record<string, SqlValue>>(parameters);
-        return await result.getAllAsync();
-      } finally {
-        await statement.finalizeAsync();
-      }
-    },
+        return result.getAllAsync();
+      }),
 
-    close: () => database.closeAsync(),
+    async close() {
+      await statementCache.finalizeStatements();
+      await database.closeAsync();
+    },
   };
 }
