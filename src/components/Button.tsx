@@ -15,7 +15,7 @@ type ButtonVariant = 'primary' | 'secondary' | 'accent' | 'danger' | 'plain';
 
 interface ButtonProps {
   label: string;
-  /** While a returned promise is pending, further taps are ignored. */
+  /** While a returned promise is pending, the button is dimmed and ignores taps. */
   onPress: () => unknown;
   /** A screen has at most one `primary` button. */
   variant?: ButtonVariant;
@@ -62,6 +62,7 @@ export function Button({
         styles.button,
         { backgroundColor: background },
         isInRow && !isIconOnly && styles.growing,
+        isPending && styles.pending,
         isDisabled && styles.disabled,
       ]}
     >
@@ -100,5 +101,6 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.button,
   },
   growing: { flexGrow: 1 },
+  pending: { opacity: 0.7 },
   disabled: { opacity: DISABLED_OPACITY },
 });

@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import Animated, { useAnimatedStyle, withSpring } from 'react-native-reanimated';
+import Animated from 'react-native-reanimated';
 import { createStylesHook } from '../theme/createStylesHook';
-import { DISABLED_OPACITY, RADIUS, SPRING } from '../theme/metrics';
+import { DISABLED_OPACITY, RADIUS } from '../theme/metrics';
+import { useSpringTransition } from '../theme/useSpringTransition';
 import { ListRow, type RowLabelProps } from './ListRow';
 import { Touchable } from './Touchable';
 
@@ -22,9 +23,8 @@ export function SwitchRow({
   ...labelProps
 }: SwitchRowProps): ReactNode {
   const styles = useStyles();
-  const thumbStyle = useAnimatedStyle(() => ({
-    transform: [{ translateX: withSpring(isOn ? THUMB_TRAVEL : 0, SPRING) }],
-  }));
+  const transition = useSpringTransition();
+  const thumbPosition = { transform: [{ translateX: isOn ? THUMB_TRAVEL : 0 }] };
   return (
     <Touchable
       role="switch"
@@ -36,7 +36,7 @@ export function SwitchRow({
         {...labelProps}
         trailing={
           <View style={[styles.track, isOn && styles.activeTrack, isDisabled && styles.disabled]}>
-            <Animated.View style={[styles.thumb, thumbStyle]} />
+            <Animated.View style={[styles.thumb, transition, thumbPosition]} />
           </View>
         }
       />

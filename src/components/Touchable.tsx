@@ -1,8 +1,8 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
-import Animated, { useAnimatedStyle, useSharedValue, withSpring } from 'react-native-reanimated';
+import { createCSSAnimatedComponent } from 'react-native-reanimated';
 import { useAdapters } from '../hooks/useAdapters';
-import { SPRING } from '../theme/metrics';
+import { useSpringTransition } from '../theme/useSpringTransition';
 
 interface TouchableProps extends Omit<
   PressableProps,
@@ -13,7 +13,7 @@ interface TouchableProps extends Omit<
   onPress?: () => void;
 }
 
-const AnimatedPressable = Animated.createAnimatedComponent(Pressable);
+const AnimatedPressable = createCSSAnimatedComponent(Pressable);
 const PRESSED_SCALE = 0.97;
 
 /** The base of every control: it shrinks while pressed and plays a haptic. */
@@ -24,17 +24,18 @@ export function Touchable({
   ...pressableProps
 }: TouchableProps): ReactNode {
   const { haptics } = useAdapters();
-  const scale = useSharedValue(1);
-  const animatedStyle = useAnimatedStyle(() => ({ transform: [{ scale: scale.get() }] }));
+  const transition = useSpringTransition();
+  // Unset until the first press: with a transition, Reanimated processes the style on each render.
+  const [scale, setScale] = useState<number>();
 
   return (
     <AnimatedPressable
       role="button"
       {...pressableProps}
-      style={[style, animatedStyle]}
-      onPressIn={() => scale.set(withSpring(PRESSED_SCALE, SPRING))}
+      style={[style, scale !== undefined && { ...transition, transform: [{ scale }] }]}
+      onPressIn={() => setScale(PRESSED_SCALE)}
       onPressOut={(event) => {
-        scale.set(withSpring(1, SPRING));
+        setScale(1);
         onPressOut?.(event);
       }}
       onPress={() => {

@@ -1,11 +1,12 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Animated, { useAnimatedStyle, withSpring, withTiming } from 'react-native-reanimated';
+import Animated from 'react-native-reanimated';
 import { useBottomOffset } from '../../components/screen/useBottomOffset';
 import type { TabParamList } from '../../navigation/TabParamList';
 import { createStylesHook } from '../../theme/createStylesHook';
-import { FLOATING_SHADOW, RADIUS, SIZE, SPACING, SPRING, TIMING } from '../../theme/metrics';
+import { FLOATING_SHADOW, RADIUS, SIZE, SPACING } from '../../theme/metrics';
+import { useSpringTransition } from '../../theme/useSpringTransition';
 import { TabButton } from './TabButton';
 
 /** The tabs in the bar. The remaining one, Settings, is the round button beside it. */
@@ -15,27 +16,23 @@ export function FloatingTabBar({ state, navigation }: BottomTabBarProps): ReactN
   const styles = useStyles();
   const bottom = useBottomOffset();
   const isRoundButtonSelected = state.index === BAR_TAB_COUNT;
-  const indicatorIndex = Math.min(state.index, BAR_TAB_COUNT - 1);
-  const indicatorStyle = useAnimatedStyle(() => ({
-    opacity: withTiming(isRoundButtonSelected ? 0 : 1, TIMING),
-    transform: [{ translateX: withSpring(`${indicatorIndex * 100}%` as const, SPRING) }],
-  }));
+  const transition = useSpringTransition();
+  const indicatorPosition = { transform: [{ translateX: `${state.index * 100}%` as const }] };
+
+  function openTab(name: keyof TabParamList): void {
+    const target = navigation.getState().routes.find((route) => route.name === name)?.key;
+    const event = navigation.emit({ type: 'tabPress', target, canPreventDefault: true });
+    if (!event.defaultPrevented) {
+      navigation.navigate(name);
+    }
+  }
 
   const buttons = state.routes.map((route, index) => (
     <TabButton
       key={route.key}
       name={route.name as keyof TabParamList}
       isSelected={index === state.index}
-      onPress={() => {
-        const event = navigation.emit({
-          type: 'tabPress',
-          target: route.key,
-          canPreventDefault: true,
-        });
-        if (!event.defaultPrevented) {
-          navigation.navigate(route.name);
-        }
-      }}
+      onPress={openTab}
     />
   ));
 
@@ -43,7 +40,11 @@ export function FloatingTabBar({ state, navigation }: BottomTabBarProps): ReactN
     <View role="tablist" style={[styles.container, { bottom }]}>
       <View style={[styles.surface, styles.bar]}>
         <View style={styles.buttons}>
-          <Animated.View style={[styles.indicator, styles.slidingIndicator, indicatorStyle]} />
+          {!isRoundButtonSelected && (
+            <Animated.View
+              style={[styles.indicator, styles.slidingIndicator, transition, indicatorPosition]}
+            />
+          )}
           {buttons.slice(0, BAR_TAB_COUNT)}
         </View>
       </View>

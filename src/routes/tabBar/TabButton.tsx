@@ -15,7 +15,7 @@ import { useTheme } from '../../theme/useTheme';
 interface TabButtonProps {
   name: keyof TabParamList;
   isSelected: boolean;
-  onPress: () => void;
+  onPress: (name: keyof TabParamList) => void;
 }
 
 const TAB_ICONS: Record<keyof TabParamList, Icon> = {
@@ -40,7 +40,7 @@ export function TabButton({ name, isSelected, onPress }: TabButtonProps): ReactN
       aria-selected={isSelected}
       accessibilityShowsLargeContentViewer
       accessibilityLargeContentTitle={label}
-      onPress={onPress}
+      onPress={() => onPress(name)}
       style={styles.button}
     >
       <TabIcon size={23} color={color} variant={isSelected ? 'Bold' : 'Linear'} />
