@@ -1,26 +1,31 @@
-import { useEffect, type ReactNode } from 'react';
-import { ActivityIndicator, StyleSheet } from 'react-native';
-import Animated, { useSharedValue, withDelay, withTiming } from 'react-native-reanimated';
+import { useEffect, useState, type ReactNode } from 'react';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { useLocalization } from '../hooks/useLocalization';
-import { TIMING } from '../theme/metrics';
 import { useTheme } from '../theme/useTheme';
 
 /** Most loads end sooner than this, and then no spinner flashes. */
-const SPINNER_DELAY_MS = 250;
+const SPINNER_DELAY_MS = 400;
 
 export function LoadingState(): ReactNode {
   const { t } = useLocalization();
   const { colors } = useTheme();
-  const opacity = useSharedValue(0);
-  useEffect(() => opacity.set(withDelay(SPINNER_DELAY_MS, withTiming(1, TIMING))), [opacity]);
+  const [showsSpinner, setShowsSpinner] = useState(false);
+
+  useEffect(() => {
+    const timeout = setTimeout(() => setShowsSpinner(true), SPINNER_DELAY_MS);
+    return () => clearTimeout(timeout);
+  }, []);
+
   return (
-    <Animated.View style={[styles.container, { opacity }]}>
-      <ActivityIndicator
-        accessibilityLabel={t('common.loading')}
-        size="large"
-        color={colors.brand}
-      />
-    </Animated.View>
+    <View style={styles.container}>
+      {showsSpinner && (
+        <ActivityIndicator
+          accessibilityLabel={t('common.loading')}
+          size="large"
+          color={colors.brand}
+        />
+      )}
+    </View>
   );
 }
 

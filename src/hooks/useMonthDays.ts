@@ -1,3 +1,4 @@
+import { useMemo } from 'react';
 import { getFirstDate, getMonth, type IsoMonth } from '../domain/calendar/IsoMonth';
 import type { DayEntry } from '../domain/day/DayEntry';
 import { getQueryData } from '../redux/getQueryData';
@@ -14,5 +15,5 @@ export function useMonthDays(month: IsoMonth): MonthDays | undefined {
   const data = getQueryData(
     useDaysQuery({ firstDate: getFirstDate(month), lastDate: `${month}-31` }),
   );
-  return data && { month: getMonth(data.firstDate), days: data.days };
+  return useMemo(() => data && { month: getMonth(data.firstDate), days: data.days }, [data]);
 }

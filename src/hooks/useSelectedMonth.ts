@@ -1,9 +1,9 @@
 import type { IsoMonth } from '../domain/calendar/IsoMonth';
 import { selectSelectedMonth } from '../redux/slices/calendarSlice';
 import { useAppSelector } from './useAppStore';
-import { useDeferredWhileHidden } from './useDeferredWhileHidden';
+import { useLastVisibleValue } from './useLastVisibleValue';
 
-/** Returns the month that Month, Receipts and Preview share. The visible tab loads it first. */
+/** Returns the month that Month, Receipts and Preview share. Only the visible tab loads it. */
 export function useSelectedMonth(): IsoMonth {
-  return useDeferredWhileHidden(useAppSelector(selectSelectedMonth));
+  return useLastVisibleValue(useAppSelector(selectSelectedMonth));
 }

@@ -8,7 +8,7 @@ import { PendingPhotoImport } from '../pages/receipts/PendingPhotoImport';
 import { ReceiptsScreen } from '../pages/receipts/ReceiptsScreen';
 import { useReminderTaps } from '../pages/reminders/useReminderTaps';
 import { SettingsScreen } from '../pages/settings/SettingsScreen';
-import { TabLocalization } from './TabLocalization';
+import { TabLayout } from './TabLayout';
 import { FloatingTabBar } from './tabBar/FloatingTabBar';
 
 const Tabs = createBottomTabNavigator<TabParamList>();
@@ -19,7 +19,7 @@ export function MainTabs(): ReactNode {
     <>
       <Tabs.Navigator
         screenOptions={{ headerShown: false }}
-        screenLayout={({ children }) => <TabLocalization>{children}</TabLocalization>}
+        screenLayout={({ children }) => <TabLayout>{children}</TabLayout>}
         tabBar={(props) => <FloatingTabBar {...props} />}
       >
         <Tabs.Screen name="Today" component={TodayScreen} />

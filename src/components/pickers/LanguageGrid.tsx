@@ -1,5 +1,5 @@
-import type { ReactNode } from 'react';
-import { LANGUAGES } from '../../domain/preferences/Language';
+import { startTransition, useOptimistic, type ReactNode } from 'react';
+import { LANGUAGES, type Language } from '../../domain/preferences/Language';
 import { useLocalization } from '../../hooks/useLocalization';
 import { useService } from '../../hooks/useService';
 import { LANGUAGE_NAMES } from '../../i18n/languages';
@@ -12,9 +12,19 @@ import { Touchable } from '../Touchable';
 
 /** Shows the nine languages, and switches the app to the one that is tapped. */
 export function LanguageGrid(): ReactNode {
-  const { t, language: selectedLanguage } = useLocalization();
+  const { t, language: currentLanguage } = useLocalization();
   const styles = useStyles();
   const savePreferences = useService(updatePreferences);
+  // The selection moves at once, and returns if the write fails.
+  const [selectedLanguage, setSelectedLanguage] = useOptimistic(currentLanguage);
+
+  function selectLanguage(language: Language): void {
+    startTransition(async () => {
+      setSelectedLanguage(language);
+      await savePreferences({ language });
+    });
+  }
+
   return (
     <Card role="radiogroup" aria-label={t('common.language')} style={styles.grid}>
       {LANGUAGES.map((language) => {
@@ -25,7 +35,7 @@ export function LanguageGrid(): ReactNode {
             role="radio"
             aria-checked={isSelected}
             accessibilityLanguage={language}
-            onPress={() => savePreferences({ language })}
+            onPress={() => selectLanguage(language)}
             style={[styles.option, isSelected && styles.selectedOption]}
           >
             <AppText

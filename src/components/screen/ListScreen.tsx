@@ -1,17 +1,19 @@
 import { FlashList, type FlashListProps } from '@shopify/flash-list';
 import type { ReactNode } from 'react';
-import { ScreenFrame, type ScreenChromeProps } from './ScreenFrame';
+import { ScreenFrame, type LoadableScreenProps } from './ScreenFrame';
 
 /** A screen whose content is a long, virtualised list. Wrap each item in `CardSegment`. */
 export function ListScreen<Item>({
   header,
   footer,
+  isLoading,
   ...listProps
-}: ScreenChromeProps & FlashListProps<Item>): ReactNode {
+}: LoadableScreenProps & FlashListProps<Item>): ReactNode {
   return (
     <ScreenFrame
       header={header}
       footer={footer}
+      isLoading={isLoading}
       renderContent={({ contentStyle, onScroll }) => (
         <FlashList
           keyboardShouldPersistTaps="handled"

@@ -2,13 +2,13 @@ import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { SPACING } from '../../theme/metrics';
-import { ScreenFrame, type ScreenChromeProps } from './ScreenFrame';
+import { ScreenFrame, type LoadableScreenProps } from './ScreenFrame';
 
 /** A screen whose children scroll in one column and avoid the keyboard. */
 export function Screen({
   children,
   ...chromeProps
-}: PropsWithChildren<ScreenChromeProps>): ReactNode {
+}: PropsWithChildren<LoadableScreenProps>): ReactNode {
   return (
     <ScreenFrame
       {...chromeProps}

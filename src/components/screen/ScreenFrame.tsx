@@ -8,6 +8,7 @@ import { createStylesHook } from '../../theme/createStylesHook';
 import { SIZE, SPACING } from '../../theme/metrics';
 import { useTheme } from '../../theme/useTheme';
 import { ButtonRow } from '../ButtonRow';
+import { LoadingState } from '../LoadingState';
 import { GradientBackground } from './GradientBackground';
 import { useBottomOffset } from './useBottomOffset';
 
@@ -15,6 +16,11 @@ export interface ScreenChromeProps {
   header?: ReactNode;
   /** The buttons of the action row, which stays above the tab bar. */
   footer?: ReactNode;
+}
+
+export interface LoadableScreenProps extends ScreenChromeProps {
+  /** Shows only the header, which renders in a fraction of the time of a scroll view or a list. */
+  isLoading?: boolean;
 }
 
 interface ContentLayout {
@@ -26,7 +32,7 @@ interface ContentLayout {
   onScroll: ScrollViewProps['onScroll'];
 }
 
-interface ScreenFrameProps extends ScreenChromeProps {
+interface ScreenFrameProps extends LoadableScreenProps {
   renderContent: (layout: ContentLayout) => ReactNode;
 }
 
@@ -40,7 +46,12 @@ const COLUMN_STYLE: ViewStyle = {
 };
 
 /** The background, header and action row that `Screen` and `ListScreen` share. */
-export function ScreenFrame({ header, footer, renderContent }: ScreenFrameProps): ReactNode {
+export function ScreenFrame({
+  header,
+  footer,
+  isLoading,
+  renderContent,
+}: ScreenFrameProps): ReactNode {
   const { colors } = useTheme();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
@@ -62,12 +73,16 @@ export function ScreenFrame({ header, footer, renderContent }: ScreenFrameProps)
       <GradientBackground />
       <View style={[COLUMN_STYLE, { paddingTop: insets.top }]}>{header}</View>
       <View style={[styles.headerLine, isScrolled && styles.visibleHeaderLine]} />
-      {renderContent({
-        contentStyle,
-        keyboardOffset,
-        onScroll: (event) => setIsScrolled(event.nativeEvent.contentOffset.y > 0),
-      })}
-      {Boolean(footer) && (
+      {isLoading ? (
+        <LoadingState />
+      ) : (
+        renderContent({
+          contentStyle,
+          keyboardOffset,
+          onScroll: (event) => setIsScrolled(event.nativeEvent.contentOffset.y > 0),
+        })
+      )}
+      {Boolean(footer) && !isLoading && (
         <KeyboardStickyView
           enabled={!hasTabBar}
           offset={{ opened: bottomOffset - SPACING.gap }}

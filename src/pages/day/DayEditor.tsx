@@ -1,7 +1,7 @@
-import { useMemo, type ReactNode } from 'react';
+import { useDeferredValue, useMemo, type ReactNode } from 'react';
 import { Keyboard } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 import { ArchivedMonthBanner } from '../../components/ArchivedMonthBanner';
-import { LoadingState } from '../../components/LoadingState';
 import { Screen } from '../../components/screen/Screen';
 import { listWeekDates, shiftDate, type IsoDate } from '../../domain/calendar/IsoDate';
 import { getMonth } from '../../domain/calendar/IsoMonth';
@@ -42,22 +42,20 @@ export function DayEditor({ date, hasBackButton, onChangeDate }: DayEditorProps)
     () => days && { storedDay: getDayEntry(days, date), isReadOnly },
     [days, date, isReadOnly],
   );
+  // A pushed editor starts to slide in before its fields have rendered.
+  const isLoading = useDeferredValue(false, hasBackButton ?? false);
 
-  async function changeDate(newDate: IsoDate): Promise<boolean> {
+  const changeDate = useLatestCallback(async (newDate: IsoDate): Promise<boolean> => {
     Keyboard.dismiss();
     const canLeave = isReadOnly || (await savePendingEdit(date));
     if (canLeave) {
       onChangeDate(newDate);
     }
     return canLeave;
-  }
+  });
 
   if (!days || !openDay) {
-    return (
-      <Screen>
-        <LoadingState />
-      </Screen>
-    );
+    return <Screen isLoading />;
   }
   const weekDays = listWeekDates(date, firstWeekday).map((weekDate) => getDayEntry(days, weekDate));
   const otherDaysHours = sumHours(
@@ -69,6 +67,7 @@ export function DayEditor({ date, hasBackButton, onChangeDate }: DayEditorProps)
       <Screen
         header={<DayHeader hasBackButton={hasBackButton} onChangeDate={changeDate} />}
         footer={!isReadOnly && <DayActions />}
+        isLoading={isLoading}
       >
         <WeekStrip days={weekDays} selectedDate={date} onSelect={changeDate} />
         {isReadOnly ? <ArchivedMonthBanner month={getMonth(date)} /> : <TemplateChips />}

@@ -1,5 +1,7 @@
-import type { ReactNode } from 'react';
-import { View, type AccessibilityActionEvent } from 'react-native';
+import isDeepEqual from 'fast-deep-equal';
+import { memo, type ReactNode } from 'react';
+import { View } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 import { AppText } from '../../components/AppText';
 import { Row } from '../../components/Stack';
 import { Touchable } from '../../components/Touchable';
@@ -20,50 +22,69 @@ interface WeekStripProps {
   onSelect: (date: IsoDate) => void;
 }
 
-export function WeekStrip({ days, selectedDate, onSelect }: WeekStripProps): ReactNode {
+interface WeekStripDayProps {
+  day: DayEntry;
+  isSelected: boolean;
+  onSelect: (date: IsoDate) => void;
+  onShiftSelection: (dayCount: number) => void;
+}
+
+const WeekStripDay = memo(function WeekStripDay({
+  day,
+  isSelected,
+  onSelect,
+  onShiftSelection,
+}: WeekStripDayProps): ReactNode {
   const localization = useLocalization();
   const { t, formatWeekday } = localization;
   const { colors } = useTheme();
   const styles = useStyles();
-  // A screen reader takes over the swipe gesture, so these actions reach the other weeks.
-  const accessibilityActions = [
-    { name: 'previous', label: t('day.previousDay') },
-    { name: 'next', label: t('day.nextDay') },
-  ];
+  const { icon: StatusIcon, tone } = DAY_APPEARANCE[day.status];
+  return (
+    <Touchable
+      aria-label={describeDayForScreenReader(day, localization)}
+      aria-selected={isSelected}
+      // A screen reader takes over the swipe gesture, so these actions reach the other weeks.
+      accessibilityActions={[
+        { name: 'previous', label: t('day.previousDay') },
+        { name: 'next', label: t('day.nextDay') },
+      ]}
+      onAccessibilityAction={({ nativeEvent }) =>
+        onShiftSelection(nativeEvent.actionName === 'next' ? 1 : -1)
+      }
+      onPress={() => onSelect(day.date)}
+      style={[styles.day, isSelected && styles.selectedDay]}
+    >
+      <AppText variant="small" tone="neutral" maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}>
+        {capitalizeFirstLetter(formatWeekday(getWeekday(day.date), 'short'))}
+      </AppText>
+      <AppText variant="button" maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}>
+        {getDayOfMonth(day.date)}
+      </AppText>
+      <View style={styles.status}>
+        {day.status !== 'empty' && (
+          <StatusIcon size={11} variant="Bold" color={colors.tones[tone].foreground} />
+        )}
+      </View>
+    </Touchable>
+  );
+}, isDeepEqual);
 
-  function handleAccessibilityAction({ nativeEvent }: AccessibilityActionEvent): void {
-    onSelect(shiftDate(selectedDate, nativeEvent.actionName === 'next' ? 1 : -1));
-  }
-
+export function WeekStrip({ days, selectedDate, onSelect }: WeekStripProps): ReactNode {
+  const shiftSelection = useLatestCallback((dayCount: number) =>
+    onSelect(shiftDate(selectedDate, dayCount)),
+  );
   return (
     <Row gap={4}>
-      {days.map((day) => {
-        const { icon: StatusIcon, tone } = DAY_APPEARANCE[day.status];
-        const isSelected = day.date === selectedDate;
-        return (
-          <Touchable
-            key={getWeekday(day.date)}
-            aria-label={describeDayForScreenReader(day, localization)}
-            aria-selected={isSelected}
-            accessibilityActions={accessibilityActions}
-            onAccessibilityAction={handleAccessibilityAction}
-            onPress={() => onSelect(day.date)}
-            style={[styles.day, isSelected && styles.selectedDay]}
-          >
-            <AppText variant="small" tone="neutral" maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}>
-              {capitalizeFirstLetter(formatWeekday(getWeekday(day.date), 'short'))}
-            </AppText>
-            <AppText variant="button" maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}>
-              {getDayOfMonth(day.date)}
-            </AppText>
-            <View style={styles.status}>
-              {day.status !== 'empty' && (
-                <StatusIcon size={11} variant="Bold" color={colors.tones[tone].foreground} />
-              )}
-            </View>
-          </Touchable>
-        );
-      })}
+      {days.map((day) => (
+        <WeekStripDay
+          key={getWeekday(day.date)}
+          day={day}
+          isSelected={day.date === selectedDate}
+          onSelect={onSelect}
+          onShiftSelection={shiftSelection}
+        />
+      ))}
     </Row>
   );
 }

@@ -1,4 +1,5 @@
 import { createContext } from 'react';
+import useLatestCallback from 'use-latest-callback';
 import type { DayEntry, DayStatus } from '../../domain/day/DayEntry';
 import { hasSameContent } from '../../domain/day/editDay';
 import { rebaseDay } from '../../domain/day/rebaseDay';
@@ -48,17 +49,15 @@ export function useEditValue<Value>(
   return useAppSelector((state) => selectValue(selectCurrentEdit(state, openDay)), isEqual);
 }
 
+/** The actions keep their identity, so that a save or a new date re-renders only what changed. */
 export function useDayEdit(): DayEditActions {
   const store = useAppStore();
   const openDay = useOpenDay();
-
-  function getEdit(): DayEdit {
-    return selectCurrentEdit(store.getState(), openDay);
-  }
+  const getEdit = useLatestCallback(() => selectCurrentEdit(store.getState(), openDay));
 
   function updateEdit(applyChange: (edit: DayEdit) => DayEdit): void {
     const edit = applyChange(getEdit());
-    const status = getEditedStatus(openDay.storedDay, edit.day);
+    const status = getEditedStatus(edit.baseDay, edit.day);
     store.dispatch(setDayEdit({ ...edit, day: { ...edit.day, status } }));
   }
 

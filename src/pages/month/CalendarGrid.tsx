@@ -81,8 +81,8 @@ export function CalendarGrid({
                   isToday={day.date === today}
                   isWorkingDay={isUsualWorkingDay(day.date, usualWeek)}
                   isSelected={selectedDates?.includes(day.date)}
-                  onPress={() => onPressDay(day.date)}
-                  onLongPress={onToggleDates && (() => onToggleDates([day.date]))}
+                  onPress={onPressDay}
+                  onToggleDates={onToggleDates}
                 />
               )}
             </View>

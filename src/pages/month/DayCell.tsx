@@ -1,11 +1,12 @@
+import isDeepEqual from 'fast-deep-equal';
 import AddCircle from 'iconsax-react-nativejs/dist/cjs/AddCircle';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Row } from '../../components/Stack';
 import { Touchable } from '../../components/Touchable';
 import { DAY_APPEARANCE } from '../../components/day/dayAppearance';
-import { getDayOfMonth } from '../../domain/calendar/IsoDate';
+import { getDayOfMonth, type IsoDate } from '../../domain/calendar/IsoDate';
 import { sumHours, type DayEntry } from '../../domain/day/DayEntry';
 import { useLocalization } from '../../hooks/useLocalization';
 import { describeDayForScreenReader } from '../../i18n/describeDay';
@@ -19,8 +20,9 @@ interface DayCellProps {
   isWorkingDay: boolean;
   /** `undefined` unless the user is selecting days. */
   isSelected?: boolean;
-  onPress: () => void;
-  onLongPress?: () => void;
+  onPress: (date: IsoDate) => void;
+  /** Called on a long press. */
+  onToggleDates?: (dates: IsoDate[]) => void;
 }
 
 function DayDetails({ day }: { day: DayEntry }): ReactNode {
@@ -43,13 +45,14 @@ function DayDetails({ day }: { day: DayEntry }): ReactNode {
   );
 }
 
-export function DayCell({
+/** The props are compared by value, because an empty day is a new object after each load. */
+export const DayCell = memo(function DayCell({
   day,
   isToday,
   isWorkingDay,
   isSelected,
   onPress,
-  onLongPress,
+  onToggleDates,
 }: DayCellProps): ReactNode {
   const localization = useLocalization();
   const { colors } = useTheme();
@@ -64,8 +67,8 @@ export function DayCell({
       aria-label={describeDayForScreenReader(day, localization)}
       aria-checked={isSelected}
       hitSlop={2}
-      onPress={onPress}
-      onLongPress={onLongPress}
+      onPress={() => onPress(day.date)}
+      onLongPress={onToggleDates && (() => onToggleDates([day.date]))}
       style={[
         styles.cell,
         isFilled && { backgroundColor: background },
@@ -88,7 +91,7 @@ export function DayCell({
       </Row>
     </Touchable>
   );
-}
+}, isDeepEqual);
 
 const styles = StyleSheet.create({
   cell: {

@@ -1,17 +1,9 @@
 import { useIsFocused } from '@react-navigation/native';
-import CloseCircle from 'iconsax-react-nativejs/dist/cjs/CloseCircle';
-import Magicpen from 'iconsax-react-nativejs/dist/cjs/Magicpen';
-import TickSquare from 'iconsax-react-nativejs/dist/cjs/TickSquare';
-import type { ReactNode } from 'react';
+import { useMemo, type ReactNode } from 'react';
+import useLatestCallback from 'use-latest-callback';
 import { ArchivedMonthBanner } from '../../components/ArchivedMonthBanner';
-import { Button } from '../../components/Button';
-import { IconButton } from '../../components/IconButton';
-import { Header } from '../../components/screen/Header';
-import { MonthSwitcher } from '../../components/screen/MonthSwitcher';
-import { Screen } from '../../components/screen/Screen';
-import { useIsActionRowTight } from '../../components/screen/useIsActionRowTight';
 import type { IsoDate } from '../../domain/calendar/IsoDate';
-import { getYear, listMonthDates } from '../../domain/calendar/IsoMonth';
+import { listMonthDates } from '../../domain/calendar/IsoMonth';
 import { getDayEntry } from '../../domain/day/DayEntry';
 import { planScheduledDays } from '../../domain/schedule/planScheduledDays';
 import { useIsMonthArchived } from '../../hooks/useIsMonthArchived';
@@ -26,68 +18,43 @@ import { MonthHints } from './MonthHints';
 import { MonthTotals } from './MonthTotals';
 import { MultiDaySheet } from './MultiDaySheet';
 import { StatusLegend } from './StatusLegend';
-import { useDaySelection } from './useDaySelection';
+import type { DaySelection } from './useDaySelection';
 
-export function MonthCalendar({ month, days: storedDays }: MonthDays): ReactNode {
-  const { t, formatMonth } = useLocalization();
+interface MonthCalendarProps extends MonthDays {
+  selection: DaySelection;
+}
+
+export function MonthCalendar({
+  month,
+  days: storedDays,
+  selection,
+}: MonthCalendarProps): ReactNode {
+  const { formatMonth } = useLocalization();
   const navigation = useAppNavigation();
   const isFocused = useIsFocused();
   const isArchived = useIsMonthArchived(month);
-  const isActionRowTight = useIsActionRowTight([t('month.selectDays'), t('month.fill.action')]);
   const usualWeek = useUsualWeek();
-  const { mode, toggledDates, setMode, toggleDates } = useDaySelection();
+  const { mode, toggledDates, setMode } = selection;
+  const isSelecting = mode !== 'browse';
+  // Stable callbacks let the cells that did not change skip their render.
+  const toggleDates = useLatestCallback(selection.toggleDates);
+  const handleDayPress = useLatestCallback((date: IsoDate) =>
+    isSelecting ? toggleDates([date]) : navigation.navigate('Day', { date }),
+  );
 
-  const days = listMonthDates(month).map((date) => getDayEntry(storedDays, date));
+  const days = useMemo(
+    () => listMonthDates(month).map((date) => getDayEntry(storedDays, date)),
+    [month, storedDays],
+  );
   const toggledDays = days.filter(({ date }) => toggledDates.includes(date));
   const daysToFill = planScheduledDays(days, usualWeek).filter(
     ({ date }) => !toggledDates.includes(date),
   );
   const selectedDates = (mode === 'fill' ? daysToFill : toggledDays).map(({ date }) => date);
-  const isSelecting = mode !== 'browse';
   const endSelection = (): void => setMode('browse');
 
-  function handleDayPress(date: IsoDate): void {
-    if (isSelecting) {
-      toggleDates([date]);
-    } else {
-      navigation.navigate('Day', { date });
-    }
-  }
-
-  function startFill(): void {
-    setMode('fill');
-    if (!usualWeek.some(Boolean)) {
-      navigation.navigate('UsualWeek');
-    }
-  }
-
-  const monthName = capitalizeFirstLetter(formatMonth(month, 'long'));
-  const header = (
-    <Header
-      title={monthName}
-      subtitle={isSelecting ? t(`month.hint.${mode}`) : String(getYear(month))}
-    >
-      {isSelecting ? (
-        <IconButton icon={CloseCircle} label={t('month.endSelection')} onPress={endSelection} />
-      ) : (
-        <MonthSwitcher />
-      )}
-    </Header>
-  );
-  const footer = (
-    <>
-      <Button
-        label={t('month.selectDays')}
-        icon={TickSquare}
-        isIconOnly={isActionRowTight}
-        onPress={() => setMode('select')}
-      />
-      <Button label={t('month.fill.action')} icon={Magicpen} variant="accent" onPress={startFill} />
-    </>
-  );
-
   return (
-    <Screen header={header} footer={!isArchived && footer}>
+    <>
       <ArchivedMonthBanner month={month} />
       <CalendarGrid
         days={days}
@@ -99,7 +66,7 @@ export function MonthCalendar({ month, days: storedDays }: MonthDays): ReactNode
       <MonthTotals days={days} />
       {!isArchived && <MonthHints month={month} days={days} />}
       <MultiDaySheet
-        monthName={monthName}
+        monthName={capitalizeFirstLetter(formatMonth(month, 'long'))}
         isOpen={isFocused && mode === 'select'}
         days={toggledDays}
         onClose={endSelection}
@@ -109,6 +76,6 @@ export function MonthCalendar({ month, days: storedDays }: MonthDays): ReactNode
         scheduledDays={daysToFill}
         onClose={endSelection}
       />
-    </Screen>
+    </>
   );
 }

@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import type { IsoDate } from '../../domain/calendar/IsoDate';
 
-type SelectionMode = 'browse' | 'select' | 'fill';
+export type SelectionMode = 'browse' | 'select' | 'fill';
 
-interface DaySelection {
+export interface DaySelection {
   mode: SelectionMode;
   /** The dates that the user picked in `select` mode, or excluded in `fill` mode. */
   toggledDates: IsoDate[];

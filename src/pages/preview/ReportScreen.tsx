@@ -1,5 +1,4 @@
-import type { ReactNode } from 'react';
-import { LoadingState } from '../../components/LoadingState';
+import { useDeferredValue, type ReactNode } from 'react';
 import { UnsupportedReport } from '../../components/UnsupportedReport';
 import { ListScreen } from '../../components/screen/ListScreen';
 import type { IsoMonth } from '../../domain/calendar/IsoMonth';
@@ -7,6 +6,7 @@ import { useIsMonthArchived } from '../../hooks/useIsMonthArchived';
 import { useIsTabHidden } from '../../hooks/useIsTabHidden';
 import { getQueryData } from '../../redux/getQueryData';
 import { useReportPreviewQuery } from '../../redux/queries/reportQueries';
+import type { ReportPreview } from '../../services/report/loadReportPreview';
 import { EmptyReport } from './EmptyReport';
 import { EmptyReportActions } from './EmptyReportActions';
 import { ReportActions } from './ReportActions';
@@ -19,23 +19,39 @@ interface ReportScreenProps {
   header: ReactNode;
 }
 
+/** FlashList ignores the height of a list header, and would render a screen of rows below it. */
+interface SummaryItem {
+  section: 'summary';
+  key: 'summary';
+  preview: ReportPreview;
+  isArchived: boolean;
+}
+
+type ListItem = SummaryItem | ReportItem;
+
 const LIST_PROPS = {
-  keyExtractor: (item: ReportItem) => item.key,
-  getItemType: (item: ReportItem) => item.section,
-  renderItem: ({ item }: { item: ReportItem }) => <ReportListItem item={item} />,
+  keyExtractor: (item: ListItem) => item.key,
+  getItemType: (item: ListItem) => item.section,
+  renderItem: ({ item }: { item: ListItem }) =>
+    item.section === 'summary' ? (
+      <ReportSummary {...item.preview} isArchived={item.isArchived} />
+    ) : (
+      <ReportListItem item={item} />
+    ),
 };
 
 /** The report of `month`, live or archived. Preview and Archives differ only in `header`. */
 export function ReportScreen({ month, header }: ReportScreenProps): ReactNode {
-  const preview = getQueryData(useReportPreviewQuery(month, { skip: useIsTabHidden() }));
+  const previewResult = useReportPreviewQuery(month, { skip: useIsTabHidden() });
+  const preview = useDeferredValue(getQueryData(previewResult));
   // The previous month's report stays on screen until that of `month` has loaded.
   const isArchived = useIsMonthArchived(preview?.report.month ?? month);
   const items = preview ? listReportItems(preview.report) : [];
   // Every state is a ListScreen, so that the header keeps its focus when the month changes.
-  const screenProps = { ...LIST_PROPS, header, data: items };
+  const screenProps = { ...LIST_PROPS, header, data: [] };
 
   if (preview === undefined) {
-    return <ListScreen {...screenProps} ListEmptyComponent={<LoadingState />} />;
+    return <ListScreen {...screenProps} isLoading />;
   }
   if (preview === null) {
     return <ListScreen {...screenProps} ListEmptyComponent={<UnsupportedReport />} />;
@@ -53,7 +69,7 @@ export function ReportScreen({ month, header }: ReportScreenProps): ReactNode {
   return (
     <ListScreen
       {...screenProps}
-      ListHeaderComponent={<ReportSummary {...preview} isArchived={isArchived} />}
+      data={[{ section: 'summary', key: 'summary', preview, isArchived }, ...items]}
       footer={<ReportActions month={month} isArchived={isArchived} />}
     />
   );

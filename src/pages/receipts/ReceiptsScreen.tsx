@@ -2,17 +2,15 @@ import type { FlashListRef } from '@shopify/flash-list';
 import CameraSlash from 'iconsax-react-nativejs/dist/cjs/CameraSlash';
 import GalleryImport from 'iconsax-react-nativejs/dist/cjs/GalleryImport';
 import Scan from 'iconsax-react-nativejs/dist/cjs/Scan';
-import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { useDeferredValue, useEffect, useRef, useState, type ReactNode } from 'react';
 import { ArchivedMonthBanner } from '../../components/ArchivedMonthBanner';
 import { Button } from '../../components/Button';
-import { LoadingState } from '../../components/LoadingState';
 import { PermissionBanner } from '../../components/PermissionBanner';
 import { Header } from '../../components/screen/Header';
 import { MonthSwitcher } from '../../components/screen/MonthSwitcher';
 import { ScreenFrame } from '../../components/screen/ScreenFrame';
 import { useIsActionRowTight } from '../../components/screen/useIsActionRowTight';
 import type { Receipt } from '../../domain/receipt/Receipt';
-import { useDeferredWhileHidden } from '../../hooks/useDeferredWhileHidden';
 import { useIsMonthArchived } from '../../hooks/useIsMonthArchived';
 import { useLocalization } from '../../hooks/useLocalization';
 import { usePermission } from '../../hooks/usePermission';
@@ -29,7 +27,7 @@ export function ReceiptsScreen(): ReactNode {
   const navigation = useAppNavigation();
   const month = useSelectedMonth();
   const isArchived = useIsMonthArchived(month);
-  const monthReceipts = useDeferredWhileHidden(getQueryData(useMonthReceiptsQuery(month)));
+  const monthReceipts = useDeferredValue(getQueryData(useMonthReceiptsQuery(month)));
   const cameraPermission = usePermission('camera');
   const [isImportSheetOpen, setIsImportSheetOpen] = useState(false);
   const isActionRowTight = useIsActionRowTight([
@@ -85,8 +83,9 @@ export function ReceiptsScreen(): ReactNode {
           </Header>
         }
         footer={!isArchived && actions}
+        isLoading={!monthReceipts}
         renderContent={({ contentStyle, onScroll }) =>
-          monthReceipts ? (
+          monthReceipts && (
             <ReceiptList
               {...monthReceipts}
               listRef={listRef}
@@ -94,8 +93,6 @@ export function ReceiptsScreen(): ReactNode {
               contentStyle={contentStyle}
               onScroll={onScroll}
             />
-          ) : (
-            <LoadingState />
           )
         }
       />

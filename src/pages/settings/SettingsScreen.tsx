@@ -12,20 +12,19 @@ export function SettingsScreen(): ReactNode {
   const { t } = useLocalization();
   const isSyncEnabled = useSyncStatus().state !== 'off';
   // The sections follow in a background render, so that the tab changes at once.
-  const showsSections = useDeferredValue(true, false);
+  const isLoading = useDeferredValue(false, true);
   const subtitle = t(
     isSyncEnabled ? 'settings.home.storedAndSynced' : 'settings.home.storedLocally',
   );
   return (
-    <Screen header={<Header title={t('common.tabs.Settings')} subtitle={subtitle} />}>
-      {showsSections && (
-        <>
-          <ActivitySection />
-          <ReimbursementSection />
-          <AppSection />
-          <DataSection />
-        </>
-      )}
+    <Screen
+      header={<Header title={t('common.tabs.Settings')} subtitle={subtitle} />}
+      isLoading={isLoading}
+    >
+      <ActivitySection />
+      <ReimbursementSection />
+      <AppSection />
+      <DataSection />
     </Screen>
   );
 }

@@ -10,6 +10,12 @@ import { pressButton, pressControl } from '../../../test/support/renderApp';
 import { renderPreview } from '../../../test/support/renderPreview';
 import type { SeedRecords } from '../../../test/support/seedRecords';
 
+// BarChart never clears its timers. Fake ones end with the test file.
+jest.useFakeTimers({
+  advanceTimers: true,
+  doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'],
+});
+
 async function renderVisuals(records: SeedRecords = {}, context?: TestContext) {
   await renderPreview(records, context);
   await pressButton('See visuals');

@@ -18,7 +18,8 @@ export function VisualsScreen({ route }: ScreenProps<'Visuals'>): ReactNode {
   const [period, setPeriod] = useState<(typeof PERIODS)[number]>('month');
   const [year, setYear] = useState(getYear(month));
   // The charts follow in a background render, so that the screen starts to slide in at once.
-  const showsCharts = useDeferredValue(true, false);
+  const isLoading = useDeferredValue(false, true);
+  const chartPeriod = useDeferredValue(period);
   const monthName = capitalizeFirstLetter(formatMonth(month, 'withYear'));
   return (
     <Screen
@@ -35,9 +36,10 @@ export function VisualsScreen({ route }: ScreenProps<'Visuals'>): ReactNode {
           />
         </BackHeader>
       }
+      isLoading={isLoading}
     >
-      {period === 'month' ? (
-        showsCharts && <MonthCharts month={month} />
+      {chartPeriod === 'month' ? (
+        <MonthCharts month={month} />
       ) : (
         <>
           <YearSwitcher year={year} onChange={setYear} />

@@ -1,6 +1,6 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { IsoDate } from '../../domain/calendar/IsoDate';
-import { getMonth, type IsoMonth } from '../../domain/calendar/IsoMonth';
+import { getMonth, shiftMonth, type IsoMonth } from '../../domain/calendar/IsoMonth';
 
 interface CalendarState {
   today: IsoDate;
@@ -10,6 +10,10 @@ interface CalendarState {
 
 // createAppStore sets today before anything reads it.
 const initialState: CalendarState = { today: '', selectedMonth: null };
+
+function getSelectedMonth({ today, selectedMonth }: CalendarState): IsoMonth {
+  return selectedMonth ?? getMonth(today);
+}
 
 export const calendarSlice = createSlice({
   name: 'calendar',
@@ -21,12 +25,15 @@ export const calendarSlice = createSlice({
     setSelectedMonth(state, action: PayloadAction<IsoMonth | null>) {
       state.selectedMonth = action.payload;
     },
+    shiftSelectedMonth(state, { payload: monthCount }: PayloadAction<number>) {
+      state.selectedMonth = shiftMonth(getSelectedMonth(state), monthCount);
+    },
   },
   selectors: {
     selectToday: (state) => state.today,
-    selectSelectedMonth: (state) => state.selectedMonth ?? getMonth(state.today),
+    selectSelectedMonth: getSelectedMonth,
   },
 });
 
-export const { setToday, setSelectedMonth } = calendarSlice.actions;
+export const { setToday, setSelectedMonth, shiftSelectedMonth } = calendarSlice.actions;
 export const { selectToday, selectSelectedMonth } = calendarSlice.selectors;

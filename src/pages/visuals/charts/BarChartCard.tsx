@@ -1,10 +1,11 @@
 import type { Icon } from 'iconsax-react-nativejs';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { AppText } from '../../../components/AppText';
 import { Divider } from '../../../components/Divider';
 import { Row } from '../../../components/Stack';
 import { estimateTextWidth } from '../../../theme/estimateTextWidth';
-import { SPACING } from '../../../theme/metrics';
+import { SIZE, SPACING } from '../../../theme/metrics';
 import { Bars } from './Bars';
 import { ChartCard, type ChartProps } from './ChartCard';
 import type { BarEntry } from './ChartEntry';
@@ -27,7 +28,9 @@ export function BarChartCard({
   ...chartProps
 }: BarChartCardProps): ReactNode {
   const { title, total, entries } = chartProps;
-  const [width, setWidth] = useState(0);
+  // Measuring the card would take a second render, and move the cards below it.
+  const contentWidth = Math.min(useSafeAreaFrame().width, SIZE.maxContentWidth);
+  const width = contentWidth - 2 * (SPACING.gutter + SPACING.cardPadding);
   if (entries.every(({ value }) => value === 0)) {
     return <EmptyChartCard title={title} icon={emptyIcon} message={emptyMessage} />;
   }
@@ -41,10 +44,7 @@ export function BarChartCard({
   const hasTopLabels = entries.every(({ topLabel }) => fitsColumn(topLabel));
 
   return (
-    <ChartCard
-      {...chartProps}
-      onLayout={(event) => setWidth(event.nativeEvent.layout.width - 2 * SPACING.cardPadding)}
-    >
+    <ChartCard {...chartProps}>
       <Row align="flex-start">
         <AppText variant="button" isFlexible>
           {title}
@@ -52,7 +52,7 @@ export function BarChartCard({
         <AppText variant="button">{total}</AppText>
       </Row>
       <Bars entries={entries} width={width} isNumbered={isNumbered} hasTopLabels={hasTopLabels} />
-      {hasLegend && width > 0 && (isNumbered || !hasTopLabels) && (
+      {hasLegend && (isNumbered || !hasTopLabels) && (
         <>
           <Divider />
           <ChartLegend entries={entries} isNumbered={isNumbered} />

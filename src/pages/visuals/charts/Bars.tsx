@@ -11,7 +11,6 @@ import type { BarEntry } from './ChartEntry';
 
 interface BarsProps {
   entries: BarEntry[];
-  /** 0 or less until the card is measured. */
   width: number;
   /** Replaces each `axisLabel` with the bar's number in the legend. */
   isNumbered: boolean;
@@ -35,9 +34,6 @@ const LABEL_PROPS = {
 export function Bars({ entries, width, isNumbered, hasTopLabels }: BarsProps): ReactNode {
   const { colors } = useTheme();
   const isMotionReduced = useReducedMotion();
-  if (width <= 0) {
-    return <View style={styles.placeholder} />;
-  }
   const columnWidth = width / entries.length;
   const barWidth = Math.min(columnWidth * BAR_WIDTH_RATIO, MAX_BAR_WIDTH);
   // BarChart applies initialSpacing twice, so each bar spans its column and barStyle insets it.
@@ -97,5 +93,4 @@ export function Bars({ entries, width, isNumbered, hasTopLabels }: BarsProps): R
 const styles = StyleSheet.create({
   bars: { pointerEvents: 'none' },
   topLabel: { paddingBottom: 2 },
-  placeholder: { height: CHART_HEIGHT },
 });

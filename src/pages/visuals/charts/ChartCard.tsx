@@ -1,5 +1,4 @@
-import type { ReactNode } from 'react';
-import type { ViewProps } from 'react-native';
+import type { PropsWithChildren, ReactNode } from 'react';
 import { Card } from '../../../components/Card';
 import { useLocalization } from '../../../hooks/useLocalization';
 import type { ChartEntry } from './ChartEntry';
@@ -15,12 +14,16 @@ export function ChartCard({
   title,
   total,
   entries,
-  ...viewProps
-}: ChartProps & ViewProps): ReactNode {
+  children,
+}: PropsWithChildren<ChartProps>): ReactNode {
   const { t } = useLocalization();
   const descriptions = entries.map(({ name, valueText }) =>
     t('visuals.entry', { name, value: valueText }),
   );
   const summary = t('visuals.summary', { title, total, entries: descriptions.join('; ') });
-  return <Card {...viewProps} accessible role="img" aria-label={summary} />;
+  return (
+    <Card accessible role="img" aria-label={summary}>
+      {children}
+    </Card>
+  );
 }
