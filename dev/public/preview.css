@@ -47,6 +47,16 @@ body,
   outline: none;
 }
 
+/*
+ * On a phone, a screen that is not in front keeps its layout and is not drawn. In a browser, React
+ * Navigation draws hidden tabs behind the selected one, and discards the layout of a covered screen.
+ */
+.phone-screen [style*='z-index: -1'] > [aria-hidden='true'],
+.phone-screen [style*='display: none'][aria-hidden='true'] {
+  display: flex !important;
+  content-visibility: hidden;
+}
+
 .phone-screen * {
   scrollbar-width: none;
 }
