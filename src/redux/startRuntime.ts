@@ -3,6 +3,7 @@ import { createAppServices } from '../services/AppServices';
 import { openServiceContext } from '../services/startup/openServiceContext';
 import { createAppStore, type AppStore } from './createAppStore';
 import { databaseApi } from './databaseApi';
+import { persistDayEdits } from './persistDayEdits';
 import { loadInitialData, refreshQueries } from './thunks';
 
 export interface Runtime {
@@ -21,11 +22,13 @@ export async function startRuntime(adapters: DeviceAdapters): Promise<Runtime> {
     await services.database.close();
     throw error;
   }
+  const stopPersistingDayEdits = persistDayEdits(store, services);
   services.backgroundTasks.forEach((task) => task.start());
   return {
     store,
     async stop() {
       await Promise.all(services.backgroundTasks.map((task) => task.stop()));
+      await stopPersistingDayEdits();
       await services.database.close();
       store.dispatch(databaseApi.util.resetApiState());
     },

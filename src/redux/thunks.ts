@@ -1,26 +1,30 @@
 import { createLocalization } from '../i18n/createLocalization';
 import type { ChangeTopic } from '../infrastructure/database/Database';
 import type { AppServices } from '../services/AppServices';
+import { loadUnsavedDayEdits } from '../services/days/unsavedDayEdits';
 import type { AppThunk } from './createAppStore';
 import { databaseApi } from './databaseApi';
 import { dayQueries, getSurroundingWeeks } from './queries/dayQueries';
 import { settingsQueries } from './queries/settingsQueries';
 import { selectToday } from './slices/calendarSlice';
+import { setDayEdit } from './slices/dayEditsSlice';
 
 export function callService<Result>(service: (services: AppServices) => Result): AppThunk<Result> {
   return (_dispatch, _getState, services) => service(services);
 }
 
-/** Loads the queries that stay subscribed while the app runs, and the days that Today shows. */
+/** Loads the queries that stay subscribed while the app runs, and what Today shows. */
 export function loadInitialData(): AppThunk<Promise<void>> {
-  return async (dispatch, getState, { adapters }) => {
-    const [{ language }] = await Promise.all([
+  return async (dispatch, getState, services) => {
+    const [unsavedEdits, { language }] = await Promise.all([
+      loadUnsavedDayEdits(services),
       dispatch(settingsQueries.endpoints.preferences.initiate()).unwrap(),
       dispatch(settingsQueries.endpoints.settings.initiate()).unwrap(),
     ]);
+    unsavedEdits.forEach((edit) => dispatch(setDayEdit(edit)));
     const { firstWeekday } = createLocalization(
       language,
-      adapters.localeProvider.getDeviceLocale(),
+      services.adapters.localeProvider.getDeviceLocale(),
     );
     const range = getSurroundingWeeks(selectToday(getState()), firstWeekday);
     await dispatch(dayQueries.endpoints.days.initiate(range, { subscribe: false }));

@@ -4,7 +4,7 @@ import { useAppSelector, useAppStore } from '../../hooks/useAppStore';
 import { useLifecycleEvent } from '../../hooks/useLifecycleEvent';
 import type { TabParamList } from '../../navigation/TabParamList';
 import { selectToday } from '../../redux/slices/calendarSlice';
-import { selectDayEdit } from '../../redux/slices/dayEditsSlice';
+import { selectDayEdit, selectFirstEditedDate } from '../../redux/slices/dayEditsSlice';
 import { DayEditor } from './DayEditor';
 
 export function TodayScreen({
@@ -12,7 +12,8 @@ export function TodayScreen({
 }: BottomTabScreenProps<TabParamList, 'Today'>): ReactNode {
   const store = useAppStore();
   const today = useAppSelector(selectToday);
-  const [date, setDate] = useState(today);
+  // An edit exists at launch only when it could not be saved before the app ended.
+  const [date, setDate] = useState(() => selectFirstEditedDate(store.getState()) ?? today);
   const shownToday = useRef(today);
 
   /** Does nothing while the open day has unsaved input, so that midnight never replaces it. */

@@ -1,3 +1,4 @@
+import type { DayEdit } from '../../domain/day/DayEdit';
 import type { DayEntry } from '../../domain/day/DayEntry';
 import { setCategoryHours, setDistance } from '../../domain/day/editDay';
 import { findExceededLimit } from '../../domain/day/findExceededLimit';
@@ -6,7 +7,6 @@ import { parseDecimalInput } from '../../domain/input/parseDecimalInput';
 import { HOURS_FORMAT, parseHoursInput } from '../../domain/input/parseHoursInput';
 import type { Localization } from '../../i18n/createLocalization';
 import { describeInputError } from '../../i18n/describeInputError';
-import type { DayEdit } from '../../redux/slices/dayEditsSlice';
 
 export function createDayEdit(day: DayEntry): DayEdit {
   return { baseDay: day, day, hoursTexts: {}, distanceText: null };

@@ -1,12 +1,13 @@
 import { createContext } from 'react';
 import useLatestCallback from 'use-latest-callback';
+import type { DayEdit } from '../../domain/day/DayEdit';
 import type { DayEntry, DayStatus } from '../../domain/day/DayEntry';
 import { hasSameContent } from '../../domain/day/editDay';
 import { rebaseDay } from '../../domain/day/rebaseDay';
 import { useAppSelector, useAppStore } from '../../hooks/useAppStore';
 import { useRequiredContext } from '../../hooks/useRequiredContext';
 import type { RootState } from '../../redux/createAppStore';
-import { selectDayEdit, setDayEdit, type DayEdit } from '../../redux/slices/dayEditsSlice';
+import { selectDayEdit, setDayEdit } from '../../redux/slices/dayEditsSlice';
 import { createDayEdit } from './dayEdit';
 
 interface OpenDay {

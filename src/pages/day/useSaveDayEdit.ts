@@ -1,8 +1,9 @@
+import type { DayEdit } from '../../domain/day/DayEdit';
 import { useAppDispatch } from '../../hooks/useAppStore';
 import { useLocalization } from '../../hooks/useLocalization';
 import { useService } from '../../hooks/useService';
 import { useToast } from '../../hooks/useToast';
-import { removeDayEdit, type DayEdit } from '../../redux/slices/dayEditsSlice';
+import { removeDayEdit } from '../../redux/slices/dayEditsSlice';
 import { saveDayEntry } from '../../services/days/saveDayEntry';
 import { findEditError } from './dayEdit';
 

@@ -1,15 +1,8 @@
 import { createSlice, current, type PayloadAction } from '@reduxjs/toolkit';
 import type { IsoDate } from '../../domain/calendar/IsoDate';
+import type { DayEdit } from '../../domain/day/DayEdit';
 import { hasSameContent } from '../../domain/day/editDay';
-import { rebaseDay, type EditedDay } from '../../domain/day/rebaseDay';
-
-/** The unsaved state of one day. `day` holds the last valid value of each numeric field. */
-export interface DayEdit extends EditedDay {
-  /** The hours as typed, by category id. */
-  hoursTexts: Record<string, string>;
-  /** The distance as typed, or `null` when the field shows `day.km`. */
-  distanceText: string | null;
-}
+import { rebaseDay } from '../../domain/day/rebaseDay';
 
 const initialState: Record<IsoDate, DayEdit> = {};
 
@@ -32,8 +25,9 @@ export const dayEditsSlice = createSlice({
   },
   selectors: {
     selectDayEdit: (state, date: IsoDate) => state[date],
+    selectFirstEditedDate: (state): IsoDate | undefined => Object.keys(state)[0],
   },
 });
 
 export const { setDayEdit, removeDayEdit, clearDayEdits } = dayEditsSlice.actions;
-export const { selectDayEdit } = dayEditsSlice.selectors;
+export const { selectDayEdit, selectFirstEditedDate } = dayEditsSlice.selectors;
