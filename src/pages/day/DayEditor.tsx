@@ -1,29 +1,25 @@
 import { useDeferredValue, useMemo, type ReactNode } from 'react';
 import { Keyboard } from 'react-native';
 import useLatestCallback from 'use-latest-callback';
-import { ArchivedMonthBanner } from '../../components/ArchivedMonthBanner';
 import { Screen } from '../../components/screen/Screen';
-import { listWeekDates, shiftDate, type IsoDate } from '../../domain/calendar/IsoDate';
+import type { IsoDate } from '../../domain/calendar/IsoDate';
 import { getMonth } from '../../domain/calendar/IsoMonth';
-import { getDayEntry, sumHours, type DayEntry } from '../../domain/day/DayEntry';
+import { getDayEntry, type DayEntry } from '../../domain/day/DayEntry';
 import { useIsMonthArchived } from '../../hooks/useIsMonthArchived';
 import { useLocalization } from '../../hooks/useLocalization';
 import { getQueryData } from '../../redux/getQueryData';
 import { getSurroundingWeeks, useDaysQuery } from '../../redux/queries/dayQueries';
 import { DayActions } from './DayActions';
+import { DayForm } from './DayForm';
 import { DayHeader } from './DayHeader';
-import { HoursCard } from './HoursCard';
-import { NoteField } from './NoteField';
-import { SwipeArea } from './SwipeArea';
-import { TemplateChips } from './TemplateChips';
-import { TravelCard } from './TravelCard';
-import { WeekStrip } from './WeekStrip';
+import { DayStatusBadge } from './DayStatusBadge';
 import { useAutoSave } from './useAutoSave';
 import { OpenDayContext } from './useDayEdit';
 
 interface DayEditorProps {
   date: IsoDate;
-  hasBackButton?: boolean;
+  /** Whether the editor is a pushed screen, and not the Today tab. */
+  isPushed?: boolean;
   onChangeDate: (date: IsoDate) => void;
 }
 
@@ -33,17 +29,16 @@ function useSurroundingDays(date: IsoDate): DayEntry[] | undefined {
   return data && data.firstDate <= date && date <= data.lastDate ? data.days : undefined;
 }
 
-export function DayEditor({ date, hasBackButton, onChangeDate }: DayEditorProps): ReactNode {
-  const { firstWeekday } = useLocalization();
+export function DayEditor({ date, isPushed = false, onChangeDate }: DayEditorProps): ReactNode {
   const days = useSurroundingDays(date);
   const isReadOnly = useIsMonthArchived(getMonth(date));
   const savePendingEdit = useAutoSave(date);
   const openDay = useMemo(
-    () => days && { storedDay: getDayEntry(days, date), isReadOnly },
+    () => (days ? { storedDay: getDayEntry(days, date), isReadOnly } : null),
     [days, date, isReadOnly],
   );
-  // A pushed editor starts to slide in before its fields have rendered.
-  const isLoading = useDeferredValue(false, hasBackButton ?? false);
+  // The form follows in a background render, so that a pushed editor starts to slide in at once.
+  const isLoading = useDeferredValue(!days, !days || isPushed);
 
   const changeDate = useLatestCallback(async (newDate: IsoDate): Promise<boolean> => {
     Keyboard.dismiss();
@@ -54,28 +49,21 @@ export function DayEditor({ date, hasBackButton, onChangeDate }: DayEditorProps)
     return canLeave;
   });
 
-  if (!days || !openDay) {
-    return <Screen isLoading />;
-  }
-  const weekDays = listWeekDates(date, firstWeekday).map((weekDate) => getDayEntry(days, weekDate));
-  const otherDaysHours = sumHours(
-    weekDays.filter((day) => day.date !== date).flatMap((day) => day.hours),
-  );
-
   return (
     <OpenDayContext value={openDay}>
       <Screen
-        header={<DayHeader hasBackButton={hasBackButton} onChangeDate={changeDate} />}
-        footer={!isReadOnly && <DayActions />}
+        header={
+          <DayHeader
+            date={date}
+            badge={days && <DayStatusBadge />}
+            hasBackButton={isPushed}
+            onChangeDate={changeDate}
+          />
+        }
+        footer={days && !isReadOnly && <DayActions />}
         isLoading={isLoading}
       >
-        <WeekStrip days={weekDays} selectedDate={date} onSelect={changeDate} />
-        {isReadOnly ? <ArchivedMonthBanner month={getMonth(date)} /> : <TemplateChips />}
-        <SwipeArea onSwipe={(dayCount) => changeDate(shiftDate(date, dayCount))}>
-          <HoursCard otherDaysHours={otherDaysHours} />
-          <TravelCard />
-          <NoteField />
-        </SwipeArea>
+        {days && <DayForm days={days} onChangeDate={changeDate} />}
       </Screen>
     </OpenDayContext>
   );

@@ -1,10 +1,6 @@
 import Sun1 from 'iconsax-react-nativejs/dist/cjs/Sun1';
-import Warning2 from 'iconsax-react-nativejs/dist/cjs/Warning2';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
-import { Badge } from '../../components/Badge';
 import { IconButton } from '../../components/IconButton';
-import { DAY_APPEARANCE } from '../../components/day/dayAppearance';
 import { BackHeader } from '../../components/screen/BackHeader';
 import { Header } from '../../components/screen/Header';
 import { getWeekday, type IsoDate } from '../../domain/calendar/IsoDate';
@@ -12,28 +8,24 @@ import { useAppSelector } from '../../hooks/useAppStore';
 import { useLocalization } from '../../hooks/useLocalization';
 import { capitalizeFirstLetter } from '../../i18n/capitalizeFirstLetter';
 import { selectToday } from '../../redux/slices/calendarSlice';
-import { findEditError } from './dayEdit';
-import { getEditedStatus, useEditValue, useOpenDay } from './useDayEdit';
 
 interface DayHeaderProps {
+  date: IsoDate;
+  badge: ReactNode;
   hasBackButton?: boolean;
   onChangeDate: (date: IsoDate) => void;
 }
 
-export function DayHeader({ hasBackButton, onChangeDate }: DayHeaderProps): ReactNode {
-  const localization = useLocalization();
-  const { t, formatDate, formatWeekday } = localization;
-  const { storedDay } = useOpenDay();
+export function DayHeader({ date, badge, hasBackButton, onChangeDate }: DayHeaderProps): ReactNode {
+  const { t, formatDate, formatWeekday } = useLocalization();
   const today = useAppSelector(selectToday);
-  const status = useEditValue(({ day }) => getEditedStatus(storedDay, day));
-  const isInvalid = useEditValue((edit) => findEditError(edit, localization) !== undefined);
   const HeaderComponent = hasBackButton ? BackHeader : Header;
   return (
     <HeaderComponent
-      title={capitalizeFirstLetter(formatWeekday(getWeekday(storedDay.date), 'long'))}
-      subtitle={formatDate(storedDay.date, 'long')}
+      title={capitalizeFirstLetter(formatWeekday(getWeekday(date), 'long'))}
+      subtitle={formatDate(date, 'long')}
     >
-      {!hasBackButton && storedDay.date !== today && (
+      {!hasBackButton && date !== today && (
         <IconButton
           icon={Sun1}
           tone="primary"
@@ -41,13 +33,7 @@ export function DayHeader({ hasBackButton, onChangeDate }: DayHeaderProps): Reac
           onPress={() => onChangeDate(today)}
         />
       )}
-      <View accessible role="status">
-        {isInvalid ? (
-          <Badge label={t('day.notSaved')} tone="danger" icon={Warning2} />
-        ) : (
-          <Badge label={t(`common.dayStatus.${status}`)} {...DAY_APPEARANCE[status]} />
-        )}
-      </View>
+      {badge}
     </HeaderComponent>
   );
 }

@@ -24,7 +24,7 @@ export function DayScreen({ navigation, route }: ScreenProps<'Day'>): ReactNode 
   return (
     <DayEditor
       date={date}
-      hasBackButton
+      isPushed
       onChangeDate={(newDate) => navigation.setParams({ date: newDate })}
     />
   );
