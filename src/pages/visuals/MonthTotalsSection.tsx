@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useDeferredValue, type ReactNode } from 'react';
 import { AppText } from '../../components/AppText';
 import { ListCard } from '../../components/Card';
 import { ListRow } from '../../components/ListRow';
@@ -10,10 +10,12 @@ import { capitalizeFirstLetter } from '../../i18n/capitalizeFirstLetter';
 /** The exact values behind the year's charts, for the months that have any. */
 export function MonthTotalsSection({ months }: { months: MonthSummary[] }): ReactNode {
   const { t, formatAmount, formatDistance, formatHours, formatMonth } = useLocalization();
+  // The section starts below the screen's edge, so it renders after the charts.
+  const isDeferred = useDeferredValue(false, true);
   const activeMonths = months.filter(
     ({ hours, km, grandTotal }) => hours > 0 || km > 0 || grandTotal > 0,
   );
-  if (activeMonths.length === 0) {
+  if (isDeferred || activeMonths.length === 0) {
     return null;
   }
   return (
