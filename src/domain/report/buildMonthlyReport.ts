@@ -13,9 +13,9 @@ import {
   type MonthlyReport,
   type ReportDay,
   type ReportReceipt,
-  type ReportWarnings,
 } from './MonthlyReport';
 import type { ReportDetails } from './ReportDetails';
+import { listWarnings } from './listWarnings';
 import { buildDayLines, buildReceiptLines } from './reportLines';
 import { sumByCategory } from './sumByCategory';
 
@@ -60,23 +60,6 @@ function sumExpensesByCategory(
   return sumByCategory(entries, input.catalog.categories, input.unknownCategoryName)
     .map(({ value, ...category }) => ({ ...category, amount: value }))
     .sort((first, second) => second.amount - first.amount);
-}
-
-function listWarnings({
-  days,
-  receipts,
-  currency,
-}: Pick<MonthlyReport, 'days' | 'receipts' | 'currency'>): ReportWarnings {
-  function listReceiptIds(predicate: (receipt: ReportReceipt) => boolean): string[] {
-    return receipts.filter(predicate).map((receipt) => receipt.id);
-  }
-
-  return {
-    uncheckedDates: days.filter((day) => day.status === 'draft').map((day) => day.date),
-    unconfirmedReceiptIds: listReceiptIds((receipt) => receipt.status !== 'confirmed'),
-    receiptIdsWithoutFile: listReceiptIds((receipt) => receipt.imagePath === null),
-    foreignInvoiceReceiptIds: listReceiptIds((receipt) => receipt.invoiceCurrency !== currency),
-  };
 }
 
 /** The one source of the figures in Preview, Visuals, the PDF, the CSV and the archive snapshot. */

@@ -2,6 +2,7 @@ import { createFakeAdapters } from '../../../test/support/adapters/createFakeAda
 import { createFaultInjector } from '../../../test/support/createFaultInjector';
 import { readTables } from '../../../test/support/storageState';
 import { migrateDatabase, NewerDatabaseError } from './migrateDatabase';
+import { CREATE_TABLES } from './migrations/001_createTables';
 
 it('changes nothing when any step fails', async () => {
   const adapters = createFakeAdapters();
@@ -27,6 +28,25 @@ it('rolls back a script that fails after its first statements', async () => {
   await expect(migrateDatabase(connection)).rejects.toThrow('already exists');
 
   expect(await readTables(adapters)).toEqual({ uploaded_files: [] });
+});
+
+it('lists the receipts of the months that version 1 archived', async () => {
+  const adapters = createFakeAdapters();
+  const connection = await adapters.sqlite.openAppDatabase();
+  await connection.executeScript(`${CREATE_TABLES}
+    INSERT INTO month_archives VALUES
+      ('2027-01', 'open', 0, NULL, 'EUR', 0, 0, 1, NULL, 0, '["a"]', '[]', '{}'),
+      ('2027-02', 'archived', 0, NULL, 'EUR', 0, 0, 1, NULL, 0, '["a"]', '[]', '{}'),
+      ('2027-03', 'archived', 0, NULL, 'EUR', 0, 0, 1, NULL, 0, '["b","a"]', '[]', '{}');
+    PRAGMA user_version = 1`);
+
+  await migrateDatabase(connection);
+
+  expect((await readTables(adapters)).archived_claims).toEqual([
+    ['a', 0, '2027-02', '2027-02'],
+    ['a', 1, '2027-03', '2027-02'],
+    ['b', 0, '2027-03', '2027-03'],
+  ]);
 });
 
 it('refuses the database of a newer version', async () => {

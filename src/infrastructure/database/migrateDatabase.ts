@@ -1,9 +1,10 @@
 import type { SqliteConnection } from '../device/sqlite/Sqlite';
 import { CREATE_TABLES } from './migrations/001_createTables';
+import { CREATE_ARCHIVED_CLAIMS } from './migrations/002_createArchivedClaims';
 import { runInTransaction } from './runInTransaction';
 
 /** Append only: `user_version` stores how many of these scripts a database has run. */
-const MIGRATIONS = [CREATE_TABLES];
+const MIGRATIONS = [CREATE_TABLES, CREATE_ARCHIVED_CLAIMS];
 
 export class NewerDatabaseError extends Error {}
 

@@ -144,6 +144,16 @@ export const monthArchives = sqliteTable('month_archives', {
   ...syncColumns,
 });
 
+/** One row for each entry in the `receiptIds` of an archived month. Triggers maintain it. */
+export const archivedClaims = sqliteTable('archived_claims', {
+  receiptId: text().notNull(),
+  /** The index in `receiptIds` and in the snapshot's `receipts`. */
+  receiptIndex: integer().notNull(),
+  month: text().notNull(),
+  /** The earliest `month` among the rows with this `receiptId`. */
+  firstMonth: text().notNull(),
+});
+
 /** Settings of this device, which are neither synchronised nor backed up. */
 export const deviceSettings = sqliteTable('device_settings', {
   key: text().primaryKey(),

@@ -6,6 +6,7 @@ import { Column } from '../../components/Stack';
 import { TotalCard } from '../../components/TotalCard';
 import type { MonthlyReport } from '../../domain/report/MonthlyReport';
 import { useLocalization } from '../../hooks/useLocalization';
+import { DuplicateClaimBanner } from './duplicateClaim/DuplicateClaimBanner';
 
 export function EmptyReport({ report }: { report: MonthlyReport }): ReactNode {
   const { t, formatAmount } = useLocalization();
@@ -16,6 +17,7 @@ export function EmptyReport({ report }: { report: MonthlyReport }): ReactNode {
         totals={[formatAmount(report.grandTotal, report.currency)]}
         lines={[]}
       />
+      <DuplicateClaimBanner month={report.month} />
       <Card>
         <EmptyState
           icon={DocumentText}

@@ -23,11 +23,11 @@ export const {
   endpoints: (build) => ({
     monthReceipts: build.query<MonthReceipts, IsoMonth>({
       query: (month) => (context) => loadMonthReceipts(context, month),
-      providesTags: ['receipt', 'correctionRule', 'category'],
+      providesTags: ['receipt', 'correctionRule', 'category', 'monthArchive'],
     }),
     receipt: build.query<Receipt | null, string>({
       query: (receiptId) => (context) => loadReceipt(context, receiptId),
-      providesTags: ['receipt', 'correctionRule', 'category'],
+      providesTags: ['receipt', 'correctionRule', 'category', 'monthArchive'],
     }),
     duplicateReceipt: build.query<DuplicateMatch | null, DuplicateCriteria>({
       query: (criteria) => (context) =>

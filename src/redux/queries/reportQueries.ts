@@ -3,7 +3,7 @@ import type { IsoMonth } from '../../domain/calendar/IsoMonth';
 import type { YearSummary } from '../../domain/report/YearSummary';
 import type { ChangeTopic } from '../../infrastructure/database/Database';
 import { listArchives } from '../../services/archives/listArchives';
-import { findDuplicateClaim, type MonthClaims } from '../../services/report/duplicateClaims';
+import { findDuplicateClaim, type MonthState } from '../../services/report/duplicateClaims';
 import { loadReportPreview, type ReportPreview } from '../../services/report/loadReportPreview';
 import { loadYearSummary } from '../../services/report/loadYearSummary';
 import { databaseApi } from '../databaseApi';
@@ -35,10 +35,9 @@ export const {
       query: (month) => (context) => loadReportPreview(context, month),
       providesTags: [...AMOUNT_TOPICS, ...NAME_TOPICS],
     }),
-    // Apart from reportPreview, which must not wait for a search through every snapshot.
-    duplicateClaim: build.query<ArchivedClaim | null, MonthClaims>({
-      query: (claims) => (context) => findDuplicateClaim(context, claims),
-      providesTags: ['monthArchive'],
+    duplicateClaim: build.query<ArchivedClaim | null, MonthState>({
+      query: (monthState) => (context) => findDuplicateClaim(context, monthState),
+      providesTags: ['receipt', 'monthArchive'],
     }),
     yearSummary: build.query<YearSummary, number>({
       query: (year) => (context) => loadYearSummary(context, year),

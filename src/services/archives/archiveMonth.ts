@@ -10,6 +10,7 @@ import type { ServiceContext } from '../ServiceContext';
 import { writeReportZip } from '../export/writeReportZip';
 import { discardFile } from '../files/discardFile';
 import { loadLocalization } from '../preferences/preferences';
+import { revertMovesToMonth } from '../report/duplicateClaims';
 import { readLiveReport } from '../report/readLiveReport';
 
 async function storeArchive(
@@ -38,6 +39,8 @@ async function storeArchive(
         throw new LocalizedError('export.errors.monthChanged');
       }
       throwIfCancelled(options.signal);
+      // Otherwise, reopening the month that counts such a receipt would leave it in no total.
+      await revertMovesToMonth(transaction, month);
       const archive = createMonthArchive(report, zipPath, transaction.writeTime);
       await saveRecord(transaction, 'monthArchive', archive);
       return true;

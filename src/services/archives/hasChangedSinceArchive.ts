@@ -3,7 +3,7 @@ import type { IsoMonth } from '../../domain/calendar/IsoMonth';
 import { findClosedArchive } from '../../infrastructure/database/repositories/archiveRepository';
 import {
   listMonthDays,
-  listMonthReceipts,
+  listStoredMonthReceipts,
 } from '../../infrastructure/database/repositories/monthRepository';
 import type { ServiceContext } from '../ServiceContext';
 import { parseSnapshot } from '../report/parseSnapshot';
@@ -22,7 +22,7 @@ export function hasChangedSinceArchive(
       return false;
     }
     const days = await listMonthDays(session, month);
-    const receipts = await listMonthReceipts(session, month);
+    const receipts = await listStoredMonthReceipts(session, month);
     return !matchesSnapshot(parseSnapshot(archive), days, receipts);
   });
 }

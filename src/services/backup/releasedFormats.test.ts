@@ -4,7 +4,7 @@ import { createFakeAdapters } from '../../../test/support/adapters/createFakeAda
 import { decodeDocumentContent } from '../../../test/support/adapters/fakeDocuments';
 import { storePickedBackup } from '../../../test/support/backupFixtures';
 import { createTestContext } from '../../../test/support/createTestContext';
-import { listStoredRecords } from '../../../test/support/seedRecords';
+import { listStoredRecords, seedRecords } from '../../../test/support/seedRecords';
 import { loadMonthlyReport } from '../report/loadMonthlyReport';
 import { restoreBackup } from './restoreBackup';
 
@@ -65,6 +65,15 @@ describe.each([
 
   it('gives the report of its archived month', async () => {
     expect((await loadMonthlyReport(context, '2027-03')).grandTotal).toBe(8360);
+  });
+
+  it('does not count its archived receipt in a second month', async () => {
+    const editedContext = await openFixture(relativePath);
+    const [receipt] = await listStoredRecords(editedContext, 'receipt');
+
+    await seedRecords(editedContext, { receipt: [{ ...receipt, month: '2027-04' }] });
+
+    expect((await loadMonthlyReport(editedContext, '2027-04')).grandTotal).toBe(0);
   });
 });
 

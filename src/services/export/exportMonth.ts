@@ -1,4 +1,5 @@
 import type { IsoMonth } from '../../domain/calendar/IsoMonth';
+import type { MonthlyReport } from '../../domain/report/MonthlyReport';
 import { findClosedArchive } from '../../infrastructure/database/repositories/archiveRepository';
 import { hasMessageKey } from '../LocalizedError';
 import type { ProgressOptions } from '../Progress';
@@ -11,10 +12,11 @@ import { writeReportZip } from './writeReportZip';
 
 async function findStoredZipUri(
   { database, adapters: { fileStorage } }: ServiceContext,
-  month: IsoMonth,
+  { month, receipts }: MonthlyReport,
 ): Promise<string | null> {
   const archive = await database.read((session) => findClosedArchive(session, month));
-  if (!archive?.zipPath) {
+  // The stored ZIP would claim a receipt that the report omits as a duplicate.
+  if (!archive?.zipPath || archive.receiptIds.length > receipts.length) {
     return null;
   }
   const uri = fileStorage.getDocumentUri(archive.zipPath);
@@ -41,7 +43,7 @@ export async function exportMonth(
       throw error;
     }
     // The ZIP stored with an archive still contains a receipt whose own file is lost.
-    const storedZipUri = await findStoredZipUri(context, month);
+    const storedZipUri = await findStoredZipUri(context, report);
     if (!storedZipUri) {
       throw error;
     }

@@ -7,7 +7,6 @@ import type { ServiceContext } from '../ServiceContext';
 import { createFileAtomically } from '../files/createFileAtomically';
 import { discardFile } from '../files/discardFile';
 import { loadLocalization } from '../preferences/preferences';
-import { assertNoDuplicateClaim } from '../report/duplicateClaims';
 import { downloadMissingFiles } from '../sync/downloadMissingFiles';
 import { yieldToEventLoop } from '../yieldToEventLoop';
 import { buildReportCsv } from './buildReportCsv';
@@ -51,7 +50,6 @@ export async function writeReportZip(
 ): Promise<void> {
   const { fileStorage, clock } = context.adapters;
   assertReceiptsConfirmed(report);
-  await assertNoDuplicateClaim(context, report);
   const receiptPaths = listReceiptPaths(report);
   options.onProgress?.({ completedCount: 0, totalCount: REPORT_FILE_COUNT + receiptPaths.length });
   await downloadMissingFiles(context, receiptPaths, options);

@@ -3,7 +3,7 @@ import type { Receipt, ReceiptSuggestion } from '../../domain/receipt/Receipt';
 import { applySuggestion } from '../../domain/receipt/applySuggestion';
 import { findCorrectionRule } from '../../domain/recognition/findCorrectionRule';
 import type { Session } from '../../infrastructure/database/Database';
-import { findRecord } from '../../infrastructure/database/readRecords';
+import { findClaimedReceipt } from '../../infrastructure/database/repositories/claimRepository';
 import { listMonthReceipts } from '../../infrastructure/database/repositories/monthRepository';
 import type { ServiceContext } from '../ServiceContext';
 import { listActiveRules } from './correctionRules';
@@ -61,7 +61,7 @@ export function loadReceipt(
   receiptId: string,
 ): Promise<Receipt | null> {
   return database.read(async (session) => {
-    const storedReceipt = await findRecord(session, 'receipt', receiptId);
+    const storedReceipt = await findClaimedReceipt(session, receiptId);
     if (!storedReceipt) {
       return null;
     }

@@ -2,14 +2,14 @@ import type { IsoMonth } from '../../domain/calendar/IsoMonth';
 import { MAX_RECEIPTS_PER_MONTH } from '../../domain/limits';
 import type { Receipt } from '../../domain/receipt/Receipt';
 import type { Session } from '../../infrastructure/database/Database';
-import { findRecord } from '../../infrastructure/database/readRecords';
+import { findClaimedReceipt } from '../../infrastructure/database/repositories/claimRepository';
 import { readMonthUsage } from '../../infrastructure/database/repositories/receiptRepository';
 import { LocalizedError } from '../LocalizedError';
 import { assertMonthsOpen } from '../months/assertMonthsOpen';
 
 /** Throws when the receipt is deleted or its month is archived. */
 export async function readEditableReceipt(session: Session, receiptId: string): Promise<Receipt> {
-  const receipt = await findRecord(session, 'receipt', receiptId);
+  const receipt = await findClaimedReceipt(session, receiptId);
   if (!receipt) {
     throw new LocalizedError('receipts.errors.deleted');
   }

@@ -1,42 +1,44 @@
 import type { ArchivedClaim } from '../../domain/archive/MonthArchive';
 import type { IsoMonth } from '../../domain/calendar/IsoMonth';
-import type { MonthlyReport } from '../../domain/report/MonthlyReport';
-import { listArchivedClaims } from '../../infrastructure/database/repositories/archiveRepository';
-import { LocalizedError } from '../LocalizedError';
+import type { Transaction } from '../../infrastructure/database/Database';
+import {
+  findClaimedReceipt,
+  listMovedReceiptClaims,
+  listSnapshotReceiptClaims,
+} from '../../infrastructure/database/repositories/claimRepository';
+import { saveRecord } from '../../infrastructure/database/writeRecords';
 import type { ServiceContext } from '../ServiceContext';
-import { loadLocalization } from '../preferences/preferences';
 
-export interface MonthClaims {
+export interface MonthState {
   month: IsoMonth;
-  receiptIds: string[];
+  isArchived: boolean;
 }
 
-export function getMonthClaims({ month, receipts }: MonthlyReport): MonthClaims {
-  return { month, receiptIds: receipts.map((receipt) => receipt.id) };
-}
-
-/**
- * Returns another month's claim on one of `receiptIds`. One device can archive a month while
- * another, offline, moves a receipt out of it.
- */
+/** Returns another month's claim on a receipt that the report of `month` therefore omits. */
 export async function findDuplicateClaim(
   { database }: ServiceContext,
-  { month, receiptIds }: MonthClaims,
+  { month, isArchived }: MonthState,
 ): Promise<ArchivedClaim | null> {
-  const [claim] = await database.read((session) => listArchivedClaims(session, receiptIds, month));
+  const listClaims = isArchived ? listSnapshotReceiptClaims : listMovedReceiptClaims;
+  const [claim] = await database.read((session) => listClaims(session, month));
   return claim ?? null;
 }
 
-export async function assertNoDuplicateClaim(
-  context: ServiceContext,
-  report: MonthlyReport,
-): Promise<void> {
-  const claim = await findDuplicateClaim(context, getMonthClaims(report));
-  if (claim) {
-    const { formatMonth } = await loadLocalization(context);
-    throw new LocalizedError('preview.blocked.duplicateClaim', {
-      receiptId: claim.receiptId,
-      month: formatMonth(claim.month, 'withYear'),
-    });
+async function revertMove(transaction: Transaction, receiptId: string): Promise<void> {
+  const receipt = await findClaimedReceipt(transaction, receiptId);
+  if (receipt) {
+    await saveRecord(transaction, 'receipt', receipt);
+  }
+}
+
+/** Moves a receipt back to the month that archived it, so that it stays there after a Reopen. */
+export function keepArchivedClaim({ database }: ServiceContext, receiptId: string): Promise<void> {
+  return database.write((transaction) => revertMove(transaction, receiptId));
+}
+
+/** Moves each receipt of `month` that another month archived back to that month. */
+export async function revertMovesToMonth(transaction: Transaction, month: IsoMonth): Promise<void> {
+  for (const { receiptId } of await listMovedReceiptClaims(transaction, month)) {
+    await revertMove(transaction, receiptId);
   }
 }

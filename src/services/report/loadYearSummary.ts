@@ -1,3 +1,4 @@
+import { listYearMonths } from '../../domain/calendar/IsoMonth';
 import type { YearSummary } from '../../domain/report/YearSummary';
 import { buildYearSummary } from '../../domain/report/buildYearSummary';
 import {
@@ -8,11 +9,14 @@ import type { ServiceContext } from '../ServiceContext';
 import { readYearMileageInput } from './readYearMileageInput';
 
 export function loadYearSummary({ database }: ServiceContext, year: number): Promise<YearSummary> {
-  return database.read(async (session) =>
-    buildYearSummary({
-      ...(await readYearMileageInput(session, year)),
+  return database.read(async (session) => {
+    const mileageInput = await readYearMileageInput(session, year);
+    const archivedMonths = mileageInput.archives.map((archive) => archive.month);
+    const openMonths = listYearMonths(year).filter((month) => !archivedMonths.includes(month));
+    return buildYearSummary({
+      ...mileageInput,
       dayTotals: await listMonthDayTotals(session, year),
-      receiptTotals: await listReceiptGroupTotals(session, year),
-    }),
-  );
+      receiptTotals: await listReceiptGroupTotals(session, openMonths),
+    });
+  });
 }

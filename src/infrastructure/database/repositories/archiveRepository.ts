@@ -1,13 +1,11 @@
-import { and, between, desc, eq, inArray, isNull, ne, sql } from 'drizzle-orm';
-import type {
-  ArchivedClaim,
-  ArchiveSummary,
-  MonthArchive,
-} from '../../../domain/archive/MonthArchive';
+import { and, between, desc, eq, isNull, sql } from 'drizzle-orm';
+import type { ArchiveSummary, MonthArchive } from '../../../domain/archive/MonthArchive';
 import type { IsoMonth } from '../../../domain/calendar/IsoMonth';
+import type { Cents } from '../../../domain/money/Cents';
 import type { Session } from '../Database';
 import { findRecord } from '../readRecords';
 import { monthArchives } from '../schema';
+import { DUPLICATE_AMOUNT } from './claimRepository';
 
 export const IS_CLOSED_ARCHIVE = and(
   eq(monthArchives.state, 'archived'),
@@ -31,29 +29,14 @@ export async function findClosedArchive(
   return archive?.state === 'archived' ? archive : undefined;
 }
 
-/** Returns the archived months of `year`, or of all years, newest first. It reads no snapshot. */
+/** Returns the archived months of `year`, or of all years, newest first. */
 export function listArchiveSummaries(session: Session, year?: number): Promise<ArchiveSummary[]> {
-  const { month, closedAt, currency, grandTotal, archivedAmount } = monthArchives;
+  const { month, closedAt, currency, archivedAmount } = monthArchives;
+  const grandTotal = sql<Cents>`${monthArchives.grandTotal} - ${DUPLICATE_AMOUNT}`;
   const isInYear = year === undefined ? undefined : between(month, `${year}-01`, `${year}-12`);
   return session.orm
     .select({ month, closedAt, currency, grandTotal, archivedAmount })
     .from(monthArchives)
     .where(and(isInYear, IS_CLOSED_ARCHIVE))
     .orderBy(desc(month));
-}
-
-/** Returns the receipts among `receiptIds` that a month other than `excludedMonth` archived. */
-export function listArchivedClaims(
-  session: Session,
-  receiptIds: string[],
-  excludedMonth: IsoMonth,
-): Promise<ArchivedClaim[]> {
-  const { month } = monthArchives;
-  const receiptId = sql<string>`claim.value`;
-  return session.orm
-    .select({ month, receiptId })
-    .from(monthArchives)
-    .innerJoin(sql`json_each(${monthArchives.receiptIds}) as claim`, inArray(receiptId, receiptIds))
-    .where(and(ne(month, excludedMonth), IS_CLOSED_ARCHIVE))
-    .orderBy(month);
 }

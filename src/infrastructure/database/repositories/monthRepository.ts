@@ -7,6 +7,7 @@ import { compareReceipts } from '../../../domain/receipt/compareReceipts';
 import type { Session } from '../Database';
 import { findRecord, listRecords } from '../readRecords';
 import { dayEntries, receipts } from '../schema';
+import { matchClaimMonth } from './claimRepository';
 
 /** Returns the non-empty days from `firstDate` to `lastDate` inclusive, in date order. */
 export function listDaysBetween(
@@ -36,8 +37,14 @@ export async function findLastWorkingDay(
   return row && findRecord(session, 'dayEntry', row.date);
 }
 
-/** Returns the receipts claimed in `month`, in report order. */
+/** Returns the receipts that count in `month`, in report order. */
 export async function listMonthReceipts(session: Session, month: IsoMonth): Promise<Receipt[]> {
-  const monthReceipts = await listRecords(session, 'receipt', { where: eq(receipts.month, month) });
-  return monthReceipts.sort(compareReceipts);
+  const where = matchClaimMonth(session, month);
+  const monthReceipts = await listRecords(session, 'receipt', { where });
+  return monthReceipts.map((receipt) => ({ ...receipt, month })).sort(compareReceipts);
+}
+
+/** Returns the receipts whose stored `month` is `month`, wherever they count. */
+export function listStoredMonthReceipts(session: Session, month: IsoMonth): Promise<Receipt[]> {
+  return listRecords(session, 'receipt', { where: eq(receipts.month, month) });
 }

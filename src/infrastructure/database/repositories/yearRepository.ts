@@ -1,8 +1,9 @@
-import { and, between, isNull, sql, type SQL } from 'drizzle-orm';
+import { and, between, eq, inArray, isNull, sql, type SQL } from 'drizzle-orm';
 import type { IsoMonth } from '../../../domain/calendar/IsoMonth';
 import type { MonthDayTotals, ReceiptGroupTotal } from '../../../domain/report/buildYearSummary';
 import type { Session } from '../Database';
 import { dayEntries, receipts } from '../schema';
+import { CLAIM_MONTH } from './claimRepository';
 
 const DAY_MONTH = sql<IsoMonth>`substr(${dayEntries.date}, 1, 7)`;
 // km has at most two decimals, so a sum of whole hundredths has no floating-point error.
@@ -46,14 +47,15 @@ export function listMonthDayTotals(session: Session, year: number): Promise<Mont
     .groupBy(DAY_MONTH);
 }
 
+/** Totals the receipts of `openMonths`, without those that count in an archived month. */
 export function listReceiptGroupTotals(
   session: Session,
-  year: number,
+  openMonths: IsoMonth[],
 ): Promise<ReceiptGroupTotal[]> {
   const { month, status, claimCurrency, claimedAmount, deletedAt } = receipts;
   return session.orm
     .select({ month, status, claimCurrency, claimedAmount: sql<number>`total(${claimedAmount})` })
     .from(receipts)
-    .where(and(between(month, `${year}-01`, `${year}-12`), isNull(deletedAt)))
+    .where(and(inArray(month, openMonths), isNull(deletedAt), eq(CLAIM_MONTH, month)))
     .groupBy(month, status, claimCurrency);
 }

@@ -8,6 +8,7 @@ import { Column } from '../../../components/Stack';
 import { useLocalization } from '../../../hooks/useLocalization';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
 import type { ReportPreview } from '../../../services/report/loadReportPreview';
+import { DuplicateClaimBanner } from '../duplicateClaim/DuplicateClaimBanner';
 import { DayCountsCard } from './DayCountsCard';
 import { ExpensesSection } from './ExpensesSection';
 import { MileageSection } from './MileageSection';
@@ -29,6 +30,7 @@ export function ReportSummary({ report, isOutdated, isArchived }: ReportSummaryP
       {isOutdated && (
         <Banner title={t('archives.changed.title')} message={t('archives.changed.message')} />
       )}
+      <DuplicateClaimBanner month={report.month} />
       {!isArchived && <WarningsBanner report={report} />}
       <ReportHoursCard report={report} />
       <DayCountsCard dayCounts={report.dayCounts} />

@@ -2,7 +2,6 @@ import type { Icon } from 'iconsax-react-nativejs';
 import CalendarSearch from 'iconsax-react-nativejs/dist/cjs/CalendarSearch';
 import Car from 'iconsax-react-nativejs/dist/cjs/Car';
 import Coffee from 'iconsax-react-nativejs/dist/cjs/Coffee';
-import Copy from 'iconsax-react-nativejs/dist/cjs/Copy';
 import Edit2 from 'iconsax-react-nativejs/dist/cjs/Edit2';
 import MoneyChange from 'iconsax-react-nativejs/dist/cjs/MoneyChange';
 import Paperclip2 from 'iconsax-react-nativejs/dist/cjs/Paperclip2';
@@ -11,15 +10,12 @@ import { getMonth } from '../../../domain/calendar/IsoMonth';
 import type { MonthlyReport } from '../../../domain/report/MonthlyReport';
 import { useLocalization } from '../../../hooks/useLocalization';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
-import { getQueryData } from '../../../redux/getQueryData';
-import { useDuplicateClaimQuery } from '../../../redux/queries/reportQueries';
-import { getMonthClaims } from '../../../services/report/duplicateClaims';
 
 export interface ReportWarning {
   icon: Icon;
   title: string;
   hint: string;
-  /** Opens the day, receipt, archive or setting that the warning concerns. */
+  /** Opens the day, receipt or setting that the warning concerns. */
   openTarget: () => void;
 }
 
@@ -27,24 +23,9 @@ type ReceiptWarningKind =
   'unconfirmedReceipts' | 'receiptsWithoutFile' | 'foreignInvoices' | 'otherMonthDates';
 
 export function useReportWarnings(report: MonthlyReport): ReportWarning[] {
-  const { t, formatMonth } = useLocalization();
+  const { t } = useLocalization();
   const navigation = useAppNavigation();
   const { month, rates, allowance, mileage, warnings } = report;
-  const duplicateClaim = getQueryData(useDuplicateClaimQuery(getMonthClaims(report)));
-
-  function findDuplicateWarning(): ReportWarning | null {
-    if (!duplicateClaim) {
-      return null;
-    }
-    return {
-      icon: Copy,
-      title: t('preview.warnings.duplicateClaim', {
-        month: formatMonth(duplicateClaim.month, 'withYear'),
-      }),
-      hint: t('preview.warnings.duplicateClaimHint'),
-      openTarget: () => navigation.navigate('ArchivedReport', { month: duplicateClaim.month }),
-    };
-  }
 
   function findDaysWarning(): ReportWarning | null {
     const [date] = warnings.uncheckedDates;
@@ -99,7 +80,6 @@ export function useReportWarnings(report: MonthlyReport): ReportWarning[] {
   const lacksTiers = mileage.unpaidReason === 'noTiers';
   const lacksAllowanceRate = allowance.dayCount > 0 && allowance.dailyAmount === 0;
   return [
-    findDuplicateWarning(),
     findDaysWarning(),
     findReceiptsWarning('unconfirmedReceipts', Receipt1, warnings.unconfirmedReceiptIds),
     lacksTiers ? createRateWarning('noTiers', Car, 'MileageTiers') : null,
