@@ -1,6 +1,7 @@
 import { shiftDate, type IsoDate, type WeekdayIndex } from '../domain/calendar/IsoDate';
 import { getFirstDate, type IsoMonth } from '../domain/calendar/IsoMonth';
 import type { Cents, CurrencyCode } from '../domain/money/Cents';
+import { addFrenchOrdinal } from './addFrenchOrdinal';
 
 const DATE_STYLES = {
   /** Thursday 18 March 2027 */
@@ -96,7 +97,8 @@ function createFormatters(locale: string): Formatters {
       getNumberFormat({ style: 'percent', maximumFractionDigits: 2 }).format(percentage / 100),
     formatDate: (date, style) => {
       const isNumeric = locale.startsWith('de') && NUMERIC_STYLES_IN_GERMAN.includes(style);
-      return formatCalendarDay(date, DATE_STYLES[isNumeric ? 'numeric' : style]);
+      const text = formatCalendarDay(date, DATE_STYLES[isNumeric ? 'numeric' : style]);
+      return locale.startsWith('fr') && style !== 'numeric' ? addFrenchOrdinal(text) : text;
     },
     formatMonth: (month, style) => formatCalendarDay(getFirstDate(month), MONTH_STYLES[style]),
     formatWeekday: (weekday, style) =>
