@@ -18,7 +18,7 @@ export function DataCountsCard({ counts }: { counts: DataCounts }): ReactNode {
               {formatNumber(counts[field])}
             </AppText>
             <AppText variant="caption" tone="neutral" align="center">
-              {t(`backup.counts.${field}`)}
+              {t(`backup.counts.${field}`, { count: counts[field] })}
             </AppText>
           </Column>
         ))}

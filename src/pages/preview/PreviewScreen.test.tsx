@@ -16,6 +16,7 @@ import {
 } from '../../../test/support/renderApp';
 import { renderPreview } from '../../../test/support/renderPreview';
 import { createReportContext, saveReceiptsWithFiles } from '../../../test/support/reportContext';
+import { updatePreferences } from '../../services/preferences/preferences';
 
 async function renderWithUnconfirmedReceipt() {
   const context = await createReportContext();
@@ -43,8 +44,20 @@ describe('report', () => {
   it('counts the days by status and by leave kind', async () => {
     await renderPreview();
 
-    for (const label of ['Checked, 2', 'Draft, 2', 'Empty, 27', 'Leave, 1', 'Recovery, 1']) {
+    for (const label of ['2 Checked', '2 Draft', '27 Empty', '1 Leave', '1 Recovery']) {
       expect(screen.getByLabelText(label)).toBeOnTheScreen();
+    }
+  });
+
+  it('gives each day count a label that agrees with it', async () => {
+    const context = await createReportContext();
+    await updatePreferences(context, { language: 'fr' });
+    await renderApp({}, context);
+
+    await openTab('Aperçu');
+
+    for (const label of ['2 Validés', '2 Brouillons', '27 Vides', '1 Congé']) {
+      expect(await screen.findByLabelText(label)).toBeOnTheScreen();
     }
   });
 
@@ -140,7 +153,7 @@ describe('warnings', () => {
 
     await renderPreview({ receipt: receipts }, await createTestContext());
 
-    expect(await screen.findByText('Dated in another month: 1')).toBeOnTheScreen();
+    expect(await screen.findByText('1 receipt dated in another month')).toBeOnTheScreen();
   });
 
   it('leads from several unchecked days to their list', async () => {

@@ -13,10 +13,11 @@ const LEAVE_KINDS = ['leave', 'recovery'] as const;
 export function DayCountsCard({ dayCounts }: { dayCounts: DayCounts }): ReactNode {
   const { t, formatNumber } = useLocalization();
 
-  function renderCount(kind: keyof DayCounts, label: string): ReactNode {
+  function renderCount(kind: keyof DayCounts): ReactNode {
     const count = formatNumber(dayCounts[kind]);
+    const label = t(`common.dayCounts.${kind}`, { count: dayCounts[kind] });
     return (
-      <Column key={kind} accessible aria-label={`${label}, ${count}`} gap={0} style={styles.count}>
+      <Column key={kind} accessible aria-label={`${count} ${label}`} gap={0} style={styles.count}>
         <AppText variant="figure" tone={DAY_APPEARANCE[kind].tone}>
           {count}
         </AppText>
@@ -30,10 +31,10 @@ export function DayCountsCard({ dayCounts }: { dayCounts: DayCounts }): ReactNod
   return (
     <Card style={styles.card}>
       <Row gap={6} align="stretch" isWrapping>
-        {STATUSES.map((status) => renderCount(status, t(`common.dayStatus.${status}`)))}
+        {STATUSES.map(renderCount)}
         {/* The two leave counts wrap together. */}
         <Row gap={6} style={styles.count}>
-          {LEAVE_KINDS.map((kind) => renderCount(kind, t(`common.leaveKind.${kind}`)))}
+          {LEAVE_KINDS.map(renderCount)}
         </Row>
       </Row>
     </Card>

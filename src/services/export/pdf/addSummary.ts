@@ -64,7 +64,11 @@ function renderDayCounts({ dayCounts }: MonthlyReport, { t, formatNumber }: Loca
   const columns = DAY_COUNT_KINDS.map((kind) =>
     renderElement('div', kind, [
       renderText('p', 'figure', formatNumber(dayCounts[kind])),
-      renderText('p', 'compact secondary', t(`export.pdf.dayCounts.${kind}`)),
+      renderText(
+        'p',
+        'compact secondary',
+        t(`export.pdf.dayCounts.${kind}`, { count: dayCounts[kind] }),
+      ),
     ]),
   );
   return (

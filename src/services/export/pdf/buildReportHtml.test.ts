@@ -41,7 +41,7 @@ it.each([
   [1, '|Total to claim|€247.00|'],
   [1, '|Yearly total at 5,200 km|5,200 km × €0.35 + €1,250.00|€3,070.00|'],
   [1, '|Teaching|15 h|Admin|0.5 h|Total|15.5 h|'],
-  [1, '|2|Checked|2|Draft|27|Empty|1|Leave days|1|Recovery days|'],
+  [1, '|2|Checked|2|Draft|27|Empty|1|Leave day|1|Recovery day|'],
   [1, '|Claimed by|Date and signature|Approved by|Date and signature|'],
   [2, '|Mon 01|Course day|Campus|School visit|7.5|0.5|8|275.5|€18.50|Tue 02*|'],
   [2, '|Total|15|0.5|15.5|400|€37.00|'],
