@@ -35,7 +35,7 @@ test('acceptance 7: the month claims total(5200) − total(4800)', async ({ page
   await pressButton(page, /^Starting values/);
   await enterText(page, 'Distance already driven', '4800');
   await pressButton(page, 'Save');
-  await expect(page.getByText('4,800 km before January 2027')).toBeVisible();
+  await expect(page.getByText('4,800 km before March 2027')).toBeVisible();
   await pressButton(page, 'Back');
 
   await openTab(page, 'Today');

@@ -1,3 +1,4 @@
+import isDeepEqual from 'fast-deep-equal';
 import { toIsoMonth, type IsoMonth } from '../calendar/IsoMonth';
 import type { Cents } from '../money/Cents';
 
@@ -12,4 +13,8 @@ export interface MileageYear {
 /** Returns the starting values of a year for which the user has set none. */
 export function createDefaultMileageYear(year: number): MileageYear {
   return { year, startMonth: toIsoMonth(year, 1), startingKm: 0, startingReimbursed: 0 };
+}
+
+export function hasStartingValues(mileageYear: MileageYear): boolean {
+  return !isDeepEqual(mileageYear, createDefaultMileageYear(mileageYear.year));
 }

@@ -208,6 +208,23 @@ describe('mileage', () => {
     expect(await screen.findAllByText('€190.00')).not.toHaveLength(0);
   });
 
+  it.each([
+    ['the current month for a new user', [], '4,900 km before March 2027'],
+    [
+      'the saved month',
+      [{ year: 2027, startMonth: '2027-01', startingKm: 4800, startingReimbursed: 0 }],
+      '4,900 km before January 2027',
+    ],
+  ])('opens the starting values on %s', async (_title, mileageYear, expectedSummary) => {
+    await renderSetting(/^Mileage/, { mileageYear });
+
+    await pressButton(/^Starting values/);
+    await enterText('Distance already driven', '4900');
+    await pressButton('Save');
+
+    expect(await screen.findByText(expectedSummary)).toBeOnTheScreen();
+  });
+
   it('warns when the yearly total falls at a boundary', async () => {
     await renderSetting(/^Mileage/);
 

@@ -7,6 +7,9 @@ import { readAmount, readDecimal } from '../../../components/form/readInputValue
 import { BackHeader } from '../../../components/screen/BackHeader';
 import { Screen } from '../../../components/screen/Screen';
 import { YEARLY_DISTANCE_FORMAT } from '../../../domain/input/decimalFormats';
+import { hasStartingValues } from '../../../domain/mileage/MileageYear';
+import { suggestStartMonth } from '../../../domain/mileage/suggestStartMonth';
+import { useCurrentMonth } from '../../../hooks/useCurrentMonth';
 import { useLocalization } from '../../../hooks/useLocalization';
 import { useService } from '../../../hooks/useService';
 import type { ScreenProps } from '../../../navigation/RootParamList';
@@ -19,6 +22,7 @@ export function MileageYearScreen({ route }: ScreenProps<'MileageYear'>): ReactN
   const { year } = route.params;
   const localization = useLocalization();
   const { t, formatPlainAmount, formatPlainNumber } = localization;
+  const currentMonth = useCurrentMonth();
   const summary = getQueryData(useYearSummaryQuery(year));
   const saveYear = useService(saveMileageYear);
   const headerProps = { title: t('rates.start.title'), subtitle: String(year) };
@@ -41,7 +45,11 @@ export function MileageYearScreen({ route }: ScreenProps<'MileageYear'>): ReactN
     );
   }
 
-  const { startMonth, startingKm, startingReimbursed } = summary.mileageYear;
+  const { mileageYear } = summary;
+  const { startingKm, startingReimbursed } = mileageYear;
+  const startMonth = hasStartingValues(mileageYear)
+    ? mileageYear.startMonth
+    : suggestStartMonth(summary, currentMonth);
   return (
     <FormScreen
       {...headerProps}
