@@ -1,9 +1,11 @@
+import RotateLeft from 'iconsax-react-nativejs/dist/cjs/RotateLeft';
 import type { ReactNode } from 'react';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { Chip } from '../../components/Chip';
 import { ChipGroup } from '../../components/ChipGroup';
 import { Row } from '../../components/Stack';
+import { TextButton } from '../../components/TextButton';
 import { BaseInput } from '../../components/form/BaseInput';
 import { FieldError } from '../../components/form/FieldError';
 import { findById } from '../../domain/catalog/Catalog';
@@ -17,27 +19,36 @@ import type { ReviewForm } from './useReviewForm';
 /** A longer amount takes a row of its own, so that none of its digits is cut off. */
 const MAX_INLINE_AMOUNT_LENGTH = 8;
 
-function ClaimModeChips({ form }: { form: ReviewForm }): ReactNode {
+function ClaimModeControl({ form }: { form: ReviewForm }): ReactNode {
   const { t, formatPercentage } = useLocalization();
   const { claimMode, categoryId } = form.values;
   const percentage = getClaimPercentage(categoryId, form.claimRules);
-  const hasRule = percentage !== FULL_PERCENTAGE;
-  return (
-    <ChipGroup label={t('receipts.review.claimMode')}>
-      {hasRule && (
-        <Chip
-          label={t('receipts.review.categoryRule', {
-            category: findById(form.claimRules.categories, categoryId)?.name,
-            percentage: formatPercentage(percentage),
-          })}
-          isSelected={claimMode === 'rule'}
+  // Without a rule there is nothing to choose between, only a typed amount to reset.
+  if (percentage === FULL_PERCENTAGE) {
+    return (
+      claimMode === 'typed' && (
+        <TextButton
+          icon={RotateLeft}
+          label={t('receipts.review.claimFullAmount')}
           onPress={() => form.changeValues({ claimMode: 'rule' })}
         />
-      )}
+      )
+    );
+  }
+  return (
+    <ChipGroup label={t('receipts.review.claimMode')}>
+      <Chip
+        label={t('receipts.review.categoryRule', {
+          category: findById(form.claimRules.categories, categoryId)?.name,
+          percentage: formatPercentage(percentage),
+        })}
+        isSelected={claimMode === 'rule'}
+        onPress={() => form.changeValues({ claimMode: 'rule' })}
+      />
       <Chip
         label={t('receipts.review.fullAmount')}
-        isSelected={hasRule ? claimMode === 'full' : claimMode !== 'typed'}
-        onPress={() => form.changeValues({ claimMode: hasRule ? 'full' : 'rule' })}
+        isSelected={claimMode === 'full'}
+        onPress={() => form.changeValues({ claimMode: 'full' })}
       />
     </ChipGroup>
   );
@@ -77,7 +88,7 @@ export function ClaimCard({ form }: { form: ReviewForm }): ReactNode {
         />
       </Row>
       <FieldError message={error} />
-      {!form.isReadOnly && !isForeign && <ClaimModeChips form={form} />}
+      {!form.isReadOnly && !isForeign && <ClaimModeControl form={form} />}
       {!form.isReadOnly && isForeign && (
         <AppText variant="caption" tone="neutral">
           {t('receipts.review.foreignInvoice', { invoiceCurrency, claimCurrency })}

@@ -69,6 +69,21 @@ describe('the claimed amount', () => {
     expect(getClaimField()).toHaveDisplayValue('€10.00');
   });
 
+  it('has no chip for a category without a rule', async () => {
+    await renderReview();
+
+    expect(screen.queryByText(/full amount/i)).toBeNull();
+  });
+
+  it('returns from a typed amount to the full one for a category without a rule', async () => {
+    await renderReview();
+    await enterText('Claimed amount', '35');
+
+    await pressButton('Claim the full amount');
+
+    expect(getClaimField()).toHaveDisplayValue('€40.00');
+  });
+
   it('is empty for an invoice in another currency', async () => {
     await renderReview();
 
