@@ -4,6 +4,7 @@ import { ListCard } from '../../components/Card';
 import { ListRow } from '../../components/ListRow';
 import { Section } from '../../components/Section';
 import { CATALOG_ICONS } from '../../components/catalogIcons';
+import type { CategoryKind } from '../../domain/catalog/Category';
 import { useAppSelector } from '../../hooks/useAppStore';
 import { useLocalization } from '../../hooks/useLocalization';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
@@ -19,15 +20,27 @@ export function ActivitySection(): ReactNode {
   const { catalog, weeklySchedule } = useAppSelector(selectSettings);
   const scheduledDayCount = weeklySchedule.templates.filter(Boolean).length;
   const catalogRows = [
-    { type: 'category', routeName: 'Categories', itemCount: countVisibleItems(catalog.categories) },
     { type: 'dayType', routeName: 'DayTypes', itemCount: countVisibleItems(catalog.dayTypes) },
     { type: 'shortcut', routeName: 'Shortcuts', itemCount: catalog.shortcuts.length },
     { type: 'place', routeName: 'Places', itemCount: countVisibleItems(catalog.places) },
   ] as const;
 
+  function countCategories(kind: CategoryKind): number {
+    return countVisibleItems(catalog.categories.filter((category) => category.kind === kind));
+  }
+
   return (
     <Section title={t('settings.home.activity')}>
       <ListCard>
+        <ListRow
+          icon={CATALOG_ICONS.category}
+          title={t('catalog.category.title')}
+          subtitle={t('settings.home.categoryCounts', {
+            hoursCount: countCategories('hours'),
+            expenseCount: countCategories('expense'),
+          })}
+          onPress={() => navigation.navigate('Categories')}
+        />
         {catalogRows.map(({ type, routeName, itemCount }) => (
           <ListRow
             key={type}

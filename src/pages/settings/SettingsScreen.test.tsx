@@ -5,13 +5,27 @@ import {
   createDayTypeFixture,
   createPlaceFixture,
 } from '../../../test/support/fixtures';
-import { enterText, openTab, pressButton, pressControl } from '../../../test/support/renderApp';
+import {
+  enterText,
+  openTab,
+  pressButton,
+  pressControl,
+  renderApp,
+} from '../../../test/support/renderApp';
 import { renderSetting } from '../../../test/support/renderSetting';
 import { listStoredRecords } from '../../../test/support/seedRecords';
 
 const TEACHING = { category: [createCategoryFixture()] };
 
 describe('categories', () => {
+  it('counts each kind separately', async () => {
+    await renderApp(TEACHING);
+
+    await openTab('Settings');
+
+    expect(await screen.findByText('1 for hours, 6 for expenses')).toBeOnTheScreen();
+  });
+
   it('creates a category of the selected kind and colour', async () => {
     const context = await renderSetting(/^Categories/);
 
@@ -68,7 +82,7 @@ describe('categories', () => {
     await screen.findByText('Delete “Teaching”?');
     await pressButton('Delete');
 
-    expect(await screen.findByText('No categories yet')).toBeOnTheScreen();
+    expect(await screen.findByText('No categories for hours yet')).toBeOnTheScreen();
     expect(screen.queryByText('Restore')).toBeNull();
   });
 });

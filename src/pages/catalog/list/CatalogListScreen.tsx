@@ -19,6 +19,7 @@ interface CatalogListScreenProps {
   type: CatalogItemType;
   /** Includes the archived items. */
   items: CatalogListItem[];
+  emptyTitle: string;
   /** Called without `id` to create an item. */
   onOpenEditor: (id?: string) => void;
   /** Shown above the list. */
@@ -28,6 +29,7 @@ interface CatalogListScreenProps {
 export function CatalogListScreen({
   type,
   items,
+  emptyTitle,
   onOpenEditor,
   children,
 }: CatalogListScreenProps): ReactNode {
@@ -86,11 +88,7 @@ export function CatalogListScreen({
           </ListCard>
         </Section>
       ) : (
-        <EmptyState
-          icon={CATALOG_ICONS[type]}
-          title={t(`catalog.${type}.emptyTitle`)}
-          message={description}
-        />
+        <EmptyState icon={CATALOG_ICONS[type]} title={emptyTitle} message={description} />
       )}
       {type !== 'shortcut' && <HiddenItems type={type} items={items} />}
     </Screen>

@@ -34,6 +34,7 @@ export function CategoriesScreen({ navigation }: ScreenProps<'Categories'>): Rea
     <CatalogListScreen
       type="category"
       items={items}
+      emptyTitle={t(`catalog.category.emptyTitles.${kind}`)}
       onOpenEditor={(id) => navigation.navigate('CategoryEditor', { id, kind })}
     >
       <SegmentedControl

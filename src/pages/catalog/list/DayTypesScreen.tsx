@@ -10,6 +10,7 @@ import { CatalogListScreen } from './CatalogListScreen';
 
 export function DayTypesScreen({ navigation }: ScreenProps<'DayTypes'>): ReactNode {
   const localization = useLocalization();
+  const { t } = localization;
   const catalog = useCatalog();
   const items = catalog.dayTypes.map(({ id, name, archived, leaveKind }) => ({
     id,
@@ -27,6 +28,7 @@ export function DayTypesScreen({ navigation }: ScreenProps<'DayTypes'>): ReactNo
     <CatalogListScreen
       type="dayType"
       items={items}
+      emptyTitle={t('catalog.dayType.emptyTitle')}
       onOpenEditor={(id) => navigation.navigate('DayTypeEditor', { id })}
     />
   );

@@ -21,6 +21,7 @@ export function PlacesScreen({ navigation }: ScreenProps<'Places'>): ReactNode {
     <CatalogListScreen
       type="place"
       items={items}
+      emptyTitle={t('catalog.place.emptyTitle')}
       onOpenEditor={(id) => navigation.navigate('PlaceEditor', { id })}
     />
   );

@@ -9,6 +9,7 @@ import { CatalogListScreen } from './CatalogListScreen';
 
 export function ShortcutsScreen({ navigation }: ScreenProps<'Shortcuts'>): ReactNode {
   const localization = useLocalization();
+  const { t } = localization;
   const catalog = useCatalog();
   const items = catalog.shortcuts.map(({ id, label }) => ({
     id,
@@ -20,6 +21,7 @@ export function ShortcutsScreen({ navigation }: ScreenProps<'Shortcuts'>): React
     <CatalogListScreen
       type="shortcut"
       items={items}
+      emptyTitle={t('catalog.shortcut.emptyTitle')}
       onOpenEditor={(id) => navigation.navigate('ShortcutEditor', { id })}
     />
   );
