@@ -27,18 +27,21 @@ export function ReceiptScannerScreen({ route }: ScreenProps<'ReceiptScanner'>): 
 
   if (cameraStatus === 'failed') {
     return (
-      <DarkScreen header={<BackHeader title={t('receipts.actions.scan')} />}>
-        <EmptyState
-          icon={CameraSlash}
-          title={t('receipts.scanner.unavailableTitle')}
-          message={t('receipts.scanner.unavailableMessage')}
-        >
+      <DarkScreen
+        header={<BackHeader title={t('receipts.actions.scan')} />}
+        footer={
           <Button
             label={t('common.actions.retry')}
             variant="primary"
             onPress={() => setCameraStatus('starting')}
           />
-        </EmptyState>
+        }
+      >
+        <EmptyState
+          icon={CameraSlash}
+          title={t('receipts.scanner.unavailableTitle')}
+          message={t('receipts.scanner.unavailableMessage')}
+        />
       </DarkScreen>
     );
   }
