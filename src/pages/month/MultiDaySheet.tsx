@@ -4,6 +4,7 @@ import { Chip } from '../../components/Chip';
 import { ChipStrip } from '../../components/ChipStrip';
 import { DividedList } from '../../components/DividedList';
 import { TemplateRadioRow } from '../../components/day/TemplateRadioRow';
+import { TEMPLATE_ICONS } from '../../components/day/dayAppearance';
 import type { DayEntry } from '../../domain/day/DayEntry';
 import { listTemplates } from '../../domain/day/DayTemplate';
 import type { DayAction } from '../../domain/day/applyDayAction';
@@ -14,7 +15,7 @@ import { useService } from '../../hooks/useService';
 import { useUndoToast } from '../../hooks/useUndoToast';
 import { applyActionToDays } from '../../services/days/applyActionToDays';
 import { SPACING } from '../../theme/metrics';
-import { CalendarSheet } from './CalendarSheet';
+import { CalendarSheet, useIsSheetCompact } from './CalendarSheet';
 import { formatDayRanges } from './formatDayRanges';
 
 interface MultiDaySheetProps {
@@ -33,10 +34,14 @@ export function MultiDaySheet({ isOpen, monthName, days, onClose }: MultiDayShee
   const { confirmAction } = useDialogs();
   const applyAction = useService(applyActionToDays);
   const showUndoToast = useUndoToast();
+  const isCompact = useIsSheetCompact();
   const [chosenAction, setChosenAction] = useState<DayAction>();
   const action: DayAction = chosenAction ?? templates[0] ?? { kind: 'leave' };
   const dates = days.map((day) => day.date);
   const count = dates.length;
+  const templateId = 'id' in action ? action.id : null;
+  const subtitle =
+    count > 0 ? `${monthName} · ${formatDayRanges(dates)}` : t('month.multiDay.emptySubtitle');
 
   async function confirmOverwrite(): Promise<boolean> {
     const filledCount = days.filter((day) => day.status !== 'empty').length;
@@ -68,9 +73,7 @@ export function MultiDaySheet({ isOpen, monthName, days, onClose }: MultiDayShee
       isOpen={isOpen}
       onClose={onClose}
       title={count > 0 ? t('month.multiDay.title', { count }) : t('month.multiDay.emptyTitle')}
-      subtitle={
-        count > 0 ? `${monthName} · ${formatDayRanges(dates)}` : t('month.multiDay.emptySubtitle')
-      }
+      subtitle={isCompact ? undefined : subtitle}
       footer={
         <Button
           label={count > 0 ? t('month.multiDay.applyTo', { count }) : t('month.multiDay.apply')}
@@ -90,16 +93,30 @@ export function MultiDaySheet({ isOpen, monthName, days, onClose }: MultiDayShee
           />
         ))}
       </ChipStrip>
-      <DividedList>
-        {templates.map((template) => (
-          <TemplateRadioRow
-            key={template.id}
-            template={template}
-            isSelected={'id' in action && action.id === template.id}
-            onPress={() => setChosenAction(template)}
-          />
-        ))}
-      </DividedList>
+      {isCompact ? (
+        <ChipStrip parentPadding={SPACING.gutter} label={t('day.templates')}>
+          {templates.map((template) => (
+            <Chip
+              key={template.id}
+              label={template.name}
+              icon={TEMPLATE_ICONS[template.kind]}
+              isSelected={template.id === templateId}
+              onPress={() => setChosenAction(template)}
+            />
+          ))}
+        </ChipStrip>
+      ) : (
+        <DividedList>
+          {templates.map((template) => (
+            <TemplateRadioRow
+              key={template.id}
+              template={template}
+              isSelected={template.id === templateId}
+              onPress={() => setChosenAction(template)}
+            />
+          ))}
+        </DividedList>
+      )}
     </CalendarSheet>
   );
 }
