@@ -1,8 +1,11 @@
 import type { BrowserAdapters } from '../adapters/browser/createBrowserAdapters';
 import type { SyncFault } from '../sync/SyncFault';
 
-/** `empty` is a new installation, and `onboarded` is the same after onboarding. */
-export const DATA_SETS = ['empty', 'onboarded', 'sample'] as const;
+/**
+ * `empty` is a new installation, and `onboarded` is the same after onboarding. `conflicts` is
+ * `sample` after a second device's offline edits.
+ */
+export const DATA_SETS = ['empty', 'onboarded', 'sample', 'conflicts'] as const;
 
 export type DataSet = (typeof DATA_SETS)[number];
 

@@ -4,6 +4,7 @@ import type { DeviceAdapters } from '../../src/infrastructure/device/DeviceAdapt
 import { APP_DATABASE_NAME } from '../../src/infrastructure/device/sqlite/createExpoSqlite';
 import { updatePreferences } from '../../src/services/preferences/preferences';
 import { openServiceContext } from '../../src/services/startup/openServiceContext';
+import { saveSampleConflicts } from '../sampleData/saveSampleConflicts';
 import { saveSampleData } from '../sampleData/saveSampleData';
 import { DATA_SET_PARAMETER, DATA_SETS } from './PreviewApi';
 
@@ -25,6 +26,9 @@ export async function storeRequestedDataSet(adapters: DeviceAdapters): Promise<v
   const context = await openServiceContext(adapters);
   if (dataSet === 'sample') {
     await saveSampleData(context);
+  } else if (dataSet === 'conflicts') {
+    await saveSampleData(context);
+    await saveSampleConflicts(context);
   } else if (dataSet === 'onboarded') {
     await updatePreferences(context, { isOnboarded: true });
   }

@@ -27,6 +27,11 @@ export async function captureEmptyStates(app: AppDriver): Promise<void> {
     await app.captureScreen(fileName);
     await app.closeScreen();
   }
+  await app.tapControl(t('rates.mileage.title'));
+  await app.tapControl(t('rates.start.title'));
+  await app.captureScreen('starting-values');
+  await app.closeScreen();
+  await app.closeScreen();
 
   // Preview links to Visuals only once the month has an entry.
   await app.openTab('Today');

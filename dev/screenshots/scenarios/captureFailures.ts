@@ -1,15 +1,11 @@
-import { RECEIPTS_DIRECTORY } from '../../../src/domain/records/storedFilePaths';
 import { openApp } from '../../automation/simulatedPhone';
 import type { AppDriver } from '../createAppDriver';
-import { failDatabase } from '../deviceFaults';
+import { deleteReceiptFiles, failDatabase } from '../deviceFaults';
 
 export async function captureFailures(app: AppDriver): Promise<void> {
   const { page, t } = app;
   await openApp(page, 'sample');
-  await page.evaluate((directory) => {
-    const { fileStorage } = window.mensioPreview.adapters;
-    return fileStorage.deleteDirectory(fileStorage.getDocumentUri(directory));
-  }, RECEIPTS_DIRECTORY);
+  await deleteReceiptFiles(page);
   await app.openTab('Receipts');
   await app.captureScreen('receipts-without-files');
   await app.tapControl('Bureau Plus');

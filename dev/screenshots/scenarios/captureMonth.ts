@@ -31,4 +31,23 @@ export async function captureMonth(app: AppDriver): Promise<void> {
   await app.captureScreen('unchecked-days');
   await app.tapControl(t('month.unchecked.checkAll'));
   await app.captureScreen('unchecked-days-empty');
+  await app.closeScreen();
+
+  await app.tapControl(t('month.fill.action'));
+  await app.tapControl(t('month.fill.confirm', { count: 10 }));
+  await app.waitForText(t('month.fill.done', { count: 10 }));
+  await app.captureScreen('filled');
+  await app.tapControl(t('month.fill.action'));
+  await app.captureScreen('fill-sheet-empty');
+  await app.tapControl(t('month.endSelection'));
+
+  // May 2027 spans six weeks.
+  await app.tapControl(t('common.actions.nextMonth'));
+  await app.tapControl(t('common.actions.nextMonth'));
+  await app.tapControl(t('month.selectDays'));
+  await tapDay(app, '2027-05-24');
+  await app.captureViewport('selection-sheet-six-weeks');
+  await app.tapControl(t('month.endSelection'));
+  await tapDay(app, '2027-05-01');
+  await app.captureViewport('first-day');
 }

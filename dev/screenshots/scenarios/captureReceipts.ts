@@ -33,6 +33,13 @@ export async function captureReceipts(app: AppDriver): Promise<void> {
   await app.captureOverlay('delete-dialog');
   await app.closeScreen();
 
+  await app.tapControl('Gare Centrale');
+  await app.captureScreen('full-claim');
+  await app.fillField(t('receipts.review.claimedAmount'), '50');
+  await app.captureScreen('typed-claim');
+  await app.tapControl(t('receipts.review.claimFullAmount'));
+  await app.closeScreen();
+
   await captureNewExpense(app);
 
   await app.tapControl(t('receipts.list.reviewCount', { count: 1 }));

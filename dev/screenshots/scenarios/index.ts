@@ -1,6 +1,7 @@
 import type { AppDriver } from '../createAppDriver';
 import { captureArchives } from './captureArchives';
 import { captureCatalog } from './captureCatalog';
+import { captureConflicts } from './captureConflicts';
 import { captureData } from './captureData';
 import { captureDay } from './captureDay';
 import { captureEmptyStates } from './captureEmptyStates';
@@ -12,10 +13,12 @@ import { captureLongContent } from './captureLongContent';
 import { captureMonth } from './captureMonth';
 import { captureOnboarding } from './captureOnboarding';
 import { capturePreview } from './capturePreview';
+import { captureProgressDialogs } from './captureProgressDialogs';
 import { captureRates } from './captureRates';
 import { captureReceipts } from './captureReceipts';
 import { captureSettings } from './captureSettings';
 import { captureSync } from './captureSync';
+import { captureSyncRecovery } from './captureSyncRecovery';
 
 export type Scenario = (app: AppDriver) => Promise<void>;
 
@@ -35,6 +38,9 @@ export const SCENARIOS: Record<string, Scenario> = {
   preview: capturePreview,
   data: captureData,
   export: captureExport,
+  recovery: captureSyncRecovery,
+  progress: captureProgressDialogs,
+  conflicts: captureConflicts,
   loading: captureLoadingStates,
   onboarding: captureOnboarding,
   failure: captureFailures,
