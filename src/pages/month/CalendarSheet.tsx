@@ -8,7 +8,7 @@ const MAX_HEIGHT_RATIO = 0.43;
 /** On a lower screen, a sheet of `MAX_HEIGHT_RATIO` covers the calendar's fifth week. */
 const MIN_REGULAR_SCREEN_HEIGHT = 730;
 /** Fits a title, two rows of chips and a button. */
-const COMPACT_CONTENT_HEIGHT = 186;
+const COMPACT_CONTENT_HEIGHT = 180;
 
 export function useIsSheetCompact(): boolean {
   return useSafeAreaFrame().height < MIN_REGULAR_SCREEN_HEIGHT;

@@ -11,7 +11,7 @@ import { useService } from '../../hooks/useService';
 import { useUndoToast } from '../../hooks/useUndoToast';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { fillScheduledDays } from '../../services/schedule/fillScheduledDays';
-import { CalendarSheet } from './CalendarSheet';
+import { CalendarSheet, useIsSheetCompact } from './CalendarSheet';
 import { formatDayRanges } from './formatDayRanges';
 
 interface FillMonthSheetProps {
@@ -26,6 +26,7 @@ export function FillMonthSheet({ isOpen, scheduledDays, onClose }: FillMonthShee
   const navigation = useAppNavigation();
   const fillDays = useService(fillScheduledDays);
   const showUndoToast = useUndoToast();
+  const subtitle = useIsSheetCompact() ? undefined : t('month.fill.subtitle');
   const count = scheduledDays.length;
   const templates = [...new Set(scheduledDays.map((day) => day.template))];
 
@@ -42,7 +43,7 @@ export function FillMonthSheet({ isOpen, scheduledDays, onClose }: FillMonthShee
       isOpen={isOpen}
       onClose={onClose}
       title={count > 0 ? t('month.fill.title') : t('month.fill.emptyTitle')}
-      subtitle={count > 0 ? t('month.fill.subtitle') : t('month.fill.emptySubtitle')}
+      subtitle={count > 0 ? subtitle : t('month.fill.emptySubtitle')}
       footer={
         count > 0 ? (
           <Button

@@ -1,4 +1,5 @@
 import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { Chip } from '../../components/Chip';
 import { ChipStrip } from '../../components/ChipStrip';
@@ -93,19 +94,22 @@ export function MultiDaySheet({ isOpen, monthName, days, onClose }: MultiDayShee
           />
         ))}
       </ChipStrip>
-      {isCompact ? (
-        <ChipStrip parentPadding={SPACING.gutter} label={t('day.templates')}>
-          {templates.map((template) => (
-            <Chip
-              key={template.id}
-              label={template.name}
-              icon={TEMPLATE_ICONS[template.kind]}
-              isSelected={template.id === templateId}
-              onPress={() => setChosenAction(template)}
-            />
-          ))}
-        </ChipStrip>
-      ) : (
+      {isCompact && templates.length > 0 && (
+        <View style={styles.templateChips}>
+          <ChipStrip parentPadding={SPACING.gutter} label={t('day.templates')}>
+            {templates.map((template) => (
+              <Chip
+                key={template.id}
+                label={template.name}
+                icon={TEMPLATE_ICONS[template.kind]}
+                isSelected={template.id === templateId}
+                onPress={() => setChosenAction(template)}
+              />
+            ))}
+          </ChipStrip>
+        </View>
+      )}
+      {!isCompact && (
         <DividedList>
           {templates.map((template) => (
             <TemplateRadioRow
@@ -120,3 +124,5 @@ export function MultiDaySheet({ isOpen, monthName, days, onClose }: MultiDayShee
     </CalendarSheet>
   );
 }
+
+const styles = StyleSheet.create({ templateChips: { marginTop: 6 } });
