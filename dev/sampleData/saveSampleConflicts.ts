@@ -3,23 +3,22 @@ import { createMonthArchive } from '../../src/domain/archive/createMonthArchive'
 import { toIsoDate } from '../../src/domain/calendar/IsoDate';
 import { getMonth, shiftMonth, type IsoMonth } from '../../src/domain/calendar/IsoMonth';
 import { compareReceipts } from '../../src/domain/receipt/compareReceipts';
-import { REPORT_SCHEMA_VERSION } from '../../src/domain/report/MonthlyReport';
+import { REPORT_SCHEMA_VERSION, type MonthlyReport } from '../../src/domain/report/MonthlyReport';
 import { listStoredMonthReceipts } from '../../src/infrastructure/database/repositories/monthRepository';
 import { saveRecord } from '../../src/infrastructure/database/writeRecords';
 import type { ServiceContext } from '../../src/services/ServiceContext';
 import { loadMonthlyReport } from '../../src/services/report/loadMonthlyReport';
 
 /** Stores an archive without a ZIP, as a restore does. */
-async function saveArchive(
-  context: ServiceContext,
-  month: IsoMonth,
+function saveArchive(
+  { database }: ServiceContext,
+  report: MonthlyReport,
   overrides: Partial<MonthArchive> = {},
 ): Promise<void> {
-  const report = await loadMonthlyReport(context, month);
-  const archive = createMonthArchive(report, '', context.adapters.clock.getCurrentTime());
-  await context.database.write((transaction) =>
-    saveRecord(transaction, 'monthArchive', { ...archive, zipPath: null, ...overrides }),
-  );
+  return database.write((transaction) => {
+    const archive = createMonthArchive(report, '', transaction.writeTime);
+    return saveRecord(transaction, 'monthArchive', { ...archive, zipPath: null, ...overrides });
+  });
 }
 
 /** Stores the edit of a device that has not received the archive of `sourceMonth`. */
@@ -47,11 +46,12 @@ export async function saveSampleConflicts(context: ServiceContext): Promise<void
   const secondMonth = shiftMonth(currentMonth, -1);
   const firstMonth = shiftMonth(currentMonth, -2);
 
-  await saveArchive(context, firstMonth);
+  const firstReport = await loadMonthlyReport(context, firstMonth);
   await moveLastReceipt(context, firstMonth, currentMonth);
   await moveLastReceipt(context, firstMonth, secondMonth);
-  await saveArchive(context, secondMonth);
-  await saveArchive(context, shiftMonth(firstMonth, -1), {
+  await saveArchive(context, await loadMonthlyReport(context, secondMonth));
+  await saveArchive(context, firstReport);
+  await saveArchive(context, await loadMonthlyReport(context, shiftMonth(firstMonth, -1)), {
     snapshotJson: JSON.stringify({ schemaVersion: REPORT_SCHEMA_VERSION + 1 }),
   });
 }

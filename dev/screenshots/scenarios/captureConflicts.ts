@@ -4,8 +4,6 @@ import type { AppDriver } from '../createAppDriver';
 export async function captureConflicts(app: AppDriver): Promise<void> {
   const { page, t } = app;
   await openApp(page, 'conflicts');
-  await app.openTab('Receipts');
-  await app.captureScreen('duplicate-claim-receipts');
   await app.openTab('Preview');
   await app.waitForText(t('preview.duplicateClaim.message'));
   await app.captureViewport('duplicate-claim');

@@ -13,9 +13,9 @@ import { DuplicateClaimSheet } from './DuplicateClaimSheet';
 export function DuplicateClaimBanner({ month }: { month: IsoMonth }): ReactNode {
   const { t, formatMonth } = useLocalization();
   const isArchived = useIsMonthArchived(month);
-  const claim = getQueryData(
-    useDuplicateClaimQuery({ month, isArchived }, { skip: useIsTabHidden() }),
-  );
+  const query = useDuplicateClaimQuery({ month, isArchived }, { skip: useIsTabHidden() });
+  // `data` holds the previous month's claim while that of `month` loads.
+  const claim = getQueryData({ ...query, data: query.currentData });
   const [openReceiptId, setOpenReceiptId] = useState<string | null>(null);
   if (!claim) {
     return null;
