@@ -29,3 +29,8 @@ export type SyncStatus =
   | { state: 'syncing'; progress: SyncProgress | null }
   | { state: 'upToDate'; lastSyncAt: number }
   | { state: 'paused'; reason: SyncPauseReason };
+
+/** Returns whether sync can resume only by joining again or by starting a new server copy. */
+export function needsNewKey(status: SyncStatus): boolean {
+  return status.state === 'paused' && ['erased', 'keyMissing'].includes(status.reason);
+}

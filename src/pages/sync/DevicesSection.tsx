@@ -7,13 +7,13 @@ import { Section } from '../../components/Section';
 import { useLocalization } from '../../hooks/useLocalization';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 
-export function DevicesSection({ isEnabled }: { isEnabled: boolean }): ReactNode {
+export function DevicesSection({ canAddDevice }: { canAddDevice: boolean }): ReactNode {
   const { t } = useLocalization();
   const navigation = useAppNavigation();
   return (
     <Section title={t('sync.devices')}>
       <ListCard>
-        {isEnabled && (
+        {canAddDevice && (
           <ListRow
             icon={Devices}
             tone="leave"

@@ -49,15 +49,29 @@ it('shows "Sync paused" with the reason when the server fails', async () => {
   );
 });
 
-it('offers a new copy when a restored database has no key', async () => {
-  const { adapters } = await renderSyncScreen();
-  await turnSyncOn();
-  await screen.findByText(/^Last synced/);
-  await adapters.secureStorage.deleteItem('syncKey');
+describe('a restored database without its key', () => {
+  beforeEach(async () => {
+    const { adapters } = await renderSyncScreen();
+    await turnSyncOn();
+    await screen.findByText(/^Last synced/);
+    await adapters.secureStorage.deleteItem('syncKey');
+    await pressButton('Sync now');
+    await screen.findByText(/no longer has its sync key/);
+  });
 
-  await pressButton('Sync now');
+  it('offers a new copy', () => {
+    expect(screen.getByRole('button', { name: 'Start a new copy' })).toBeOnTheScreen();
+  });
 
-  expect(await screen.findByRole('button', { name: 'Start a new copy' })).toBeOnTheScreen();
+  it('leads to the recovery code field', async () => {
+    await pressButton('Enter a recovery code');
+
+    expect(await screen.findByLabelText('Recovery code')).toBeOnTheScreen();
+  });
+
+  it('does not offer to add a device', () => {
+    expect(screen.queryByText('Add a device')).toBeNull();
+  });
 });
 
 it('catches a typo in the recovery code', async () => {

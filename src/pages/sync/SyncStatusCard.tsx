@@ -10,7 +10,7 @@ import { IconTile } from '../../components/IconTile';
 import { ProgressBar } from '../../components/ProgressBar';
 import { Column } from '../../components/Stack';
 import { toIsoDate } from '../../domain/calendar/IsoDate';
-import type { SyncStatus } from '../../domain/sync/SyncStatus';
+import { needsNewKey, type SyncStatus } from '../../domain/sync/SyncStatus';
 import { useLocalization } from '../../hooks/useLocalization';
 import { useService } from '../../hooks/useService';
 import { useSyncStatus } from '../../hooks/useSyncStatus';
@@ -48,7 +48,6 @@ export function SyncStatusCard(): ReactNode {
   const status = useSyncStatus();
   const restartSync = useService(restartSyncWithNewKey);
   const progress = status.state === 'syncing' ? status.progress : null;
-  const needsNewKey = status.state === 'paused' && ['erased', 'keyMissing'].includes(status.reason);
   return (
     <Card>
       <Column accessible role="status" align="center">
@@ -70,7 +69,7 @@ export function SyncStatusCard(): ReactNode {
       {progress && (
         <ProgressBar fraction={progress.completedCount / Math.max(1, progress.totalCount)} />
       )}
-      {needsNewKey && (
+      {needsNewKey(status) && (
         <Button label={t('sync.startNewCopy')} variant="accent" onPress={() => restartSync()} />
       )}
     </Card>
