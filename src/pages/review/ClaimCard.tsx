@@ -1,4 +1,4 @@
-import RotateLeft from 'iconsax-react-nativejs/dist/cjs/RotateLeft';
+import Refresh from 'iconsax-react-nativejs/dist/cjs/Refresh';
 import type { ReactNode } from 'react';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
@@ -28,7 +28,7 @@ function ClaimModeControl({ form }: { form: ReviewForm }): ReactNode {
     return (
       claimMode === 'typed' && (
         <TextButton
-          icon={RotateLeft}
+          icon={Refresh}
           label={t('receipts.review.claimFullAmount')}
           onPress={() => form.changeValues({ claimMode: 'rule' })}
         />
