@@ -6,6 +6,8 @@ export async function capturePreview(app: AppDriver): Promise<void> {
   await openApp(page, 'sample');
   await app.openTab('Preview');
   await app.captureScreen('report');
+  await app.scrollToText(t('preview.seeVisuals'));
+  await app.captureViewport('report-activity');
   await app.scrollToText(t('preview.sections.mileage'));
   await app.captureViewport('report-mileage');
   await app.scrollToText(t('preview.sections.days'));
