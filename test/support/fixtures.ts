@@ -139,5 +139,5 @@ export const RECORD_FIXTURES: RecordsByType = {
   },
   dayEntry: createDayEntryFixture(),
   receipt: createReceiptFixture(),
-  monthArchive: createMonthArchiveFixture({ month: '2027-02' }),
+  monthArchive: createMonthArchiveFixture({ month: '2027-02', receiptIds: ['february-receipt'] }),
 };

@@ -255,7 +255,6 @@ describe('mileage', () => {
 
     await pressButton(/^Starting values/);
     await pressButton('Next month');
-    await pressButton('Next month');
 
     expect(await screen.findByText('You logged 120 km before March 2027')).toBeOnTheScreen();
   });
