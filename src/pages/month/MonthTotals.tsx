@@ -21,11 +21,11 @@ export function MonthTotals({ days }: { days: DayEntry[] }): ReactNode {
       icon: Clock,
       tone: 'primary' as const,
     },
-    ...COUNTED_STATUSES.map((status) => ({
-      label: t(`month.count.${status}`),
-      value: formatNumber(days.filter((day) => day.status === status).length),
-      ...DAY_APPEARANCE[status],
-    })),
+    ...COUNTED_STATUSES.map((status) => {
+      const count = days.filter((day) => day.status === status).length;
+      const label = t(`common.dayCounts.${status}`, { count });
+      return { label, value: formatNumber(count), ...DAY_APPEARANCE[status] };
+    }),
   ];
   return (
     <Row align="stretch">

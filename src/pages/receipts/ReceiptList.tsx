@@ -11,6 +11,7 @@ import { useIsMonthArchived } from '../../hooks/useIsMonthArchived';
 import { useLocalization } from '../../hooks/useLocalization';
 import type { MonthReceipts } from '../../services/receipts/loadReceipts';
 import { SPACING } from '../../theme/metrics';
+import { NewExpenseButton } from './NewExpenseButton';
 import { ReceiptRow } from './ReceiptRow';
 import { ReceiptTotalsCard } from './ReceiptTotalsCard';
 
@@ -32,6 +33,7 @@ export function ReceiptList({
   const { t } = useLocalization();
   const isArchived = useIsMonthArchived(month);
   const claimRules = useClaimRules(month, receipts[0]?.claimCurrency);
+  const newExpenseButton = !isArchived && <NewExpenseButton month={month} />;
 
   if (receipts.length === 0) {
     return (
@@ -43,7 +45,9 @@ export function ReceiptList({
           message={t(
             isArchived ? 'receipts.list.emptyArchivedMessage' : 'receipts.list.emptyMessage',
           )}
-        />
+        >
+          {newExpenseButton}
+        </EmptyState>
       </ScrollView>
     );
   }
@@ -59,6 +63,7 @@ export function ReceiptList({
         <Column style={styles.header}>
           {banner}
           <ReceiptTotalsCard receipts={receipts} currency={claimRules.ratePeriod.currency} />
+          {newExpenseButton}
         </Column>
       }
       renderItem={({ item, index }) => (

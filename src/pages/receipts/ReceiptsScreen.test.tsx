@@ -168,6 +168,17 @@ describe('an expense without a receipt', () => {
     return context;
   }
 
+  it.each([
+    ['an empty', []],
+    ['a filled', [createReceiptFixture()]],
+  ])('opens from %s list in one tap', async (_state, receipt) => {
+    await renderReceiptsTab({ receipt });
+
+    await pressButton('Expense without a receipt');
+
+    expect(await screen.findByRole('heading', { name: 'Expense' })).toBeOnTheScreen();
+  });
+
   it('is stored on Confirm', async () => {
     const context = await fillExpense();
 
