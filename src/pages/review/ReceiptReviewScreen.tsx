@@ -1,7 +1,6 @@
 import Trash from 'iconsax-react-nativejs/dist/cjs/Trash';
 import type { ReactNode } from 'react';
 import { EmptyState } from '../../components/EmptyState';
-import { LoadingState } from '../../components/LoadingState';
 import { BackHeader } from '../../components/screen/BackHeader';
 import { Screen } from '../../components/screen/Screen';
 import { useLocalization } from '../../hooks/useLocalization';
@@ -41,16 +40,15 @@ export function ReceiptReviewScreen({
     );
   }
   return (
-    <Screen header={<BackHeader title={t('receipts.review.title')} />}>
-      {receipt === null ? (
-        <EmptyState
-          icon={Trash}
-          title={t('receipts.delete.done')}
-          message={t('receipts.delete.doneMessage')}
-        />
-      ) : (
-        <LoadingState />
-      )}
+    <Screen
+      header={<BackHeader title={t('receipts.review.title')} />}
+      isLoading={receipt === undefined}
+    >
+      <EmptyState
+        icon={Trash}
+        title={t('receipts.delete.done')}
+        message={t('receipts.delete.doneMessage')}
+      />
     </Screen>
   );
 }
