@@ -41,6 +41,8 @@ body,
   /* Clips the app without making it scrollable, and contains its fixed-position elements. */
   contain: strict;
   border-radius: inherit;
+  /* As on a phone, a tap or a swipe selects no text. */
+  user-select: none;
 }
 
 .phone-screen :is(input, textarea):focus {
