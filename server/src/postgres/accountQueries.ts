@@ -58,7 +58,7 @@ export async function addAccountUsage(
   { addedBytes, quotaBytes }: { addedBytes: number; quotaBytes: number },
 ): Promise<void> {
   await callSqlFunction(client, {
-    text: 'SELECT update_account($1, $2, $3)',
+    text: 'SELECT add_account_usage($1, $2, $3)',
     values: [account.id, addedBytes, quotaBytes],
   });
 }

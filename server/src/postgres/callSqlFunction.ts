@@ -1,7 +1,7 @@
 import { DatabaseError, type Pool, type PoolClient, type QueryConfig } from 'pg';
 import { AccountErasedError, QuotaExceededError } from '../errors';
 
-// The SQLSTATE codes that lock_account and update_account raise.
+// The SQLSTATE codes that lock_account and add_account_usage raise.
 const ACCOUNT_ERASED_SQLSTATE = 'MS401';
 const QUOTA_EXCEEDED_SQLSTATE = 'MS507';
 

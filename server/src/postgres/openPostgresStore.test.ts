@@ -50,6 +50,19 @@ it('lets a cursor skip none of the pushes that two servers handle concurrently',
   expect([pulledIds.length, new Set(pulledIds).size]).toEqual([2000, 2000]);
 });
 
+it('finds stored records through an index when the statistics describe a small table', async () => {
+  await (await connectToNewServer()).pushRecords(createEncryptedRecordFixtures(60, 'record'));
+  await executeSql(database.url, 'ANALYZE');
+
+  const [row] = await executeSql(
+    database.url,
+    `SELECT pg_stat_get_xact_numscans('records'::regclass) AS "sequentialScanCount"
+      FROM accounts, save_records(token_hash, 1, 1000000, 0, ROW('record-0', '{4000000000000}', '', '{0,0}'))`,
+  );
+
+  expect(row).toEqual({ sequentialScanCount: '0' });
+});
+
 it('stores only the SHA-256 of a token', async () => {
   await (await connectToNewServer()).pushRecords([]);
 
