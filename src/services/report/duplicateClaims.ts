@@ -3,6 +3,7 @@ import type { IsoMonth } from '../../domain/calendar/IsoMonth';
 import type { Transaction } from '../../infrastructure/database/Database';
 import {
   findClaimedReceipt,
+  listDependentMonths,
   listMovedReceiptClaims,
   listSnapshotReceiptClaims,
 } from '../../infrastructure/database/repositories/claimRepository';
@@ -22,6 +23,14 @@ export async function findDuplicateClaim(
   const listClaims = isArchived ? listSnapshotReceiptClaims : listMovedReceiptClaims;
   const [claim] = await database.read((session) => listClaims(session, month));
   return claim ?? null;
+}
+
+/** Returns the archived months whose totals can rise when `month` is reopened. */
+export function loadDependentMonths(
+  { database }: ServiceContext,
+  month: IsoMonth,
+): Promise<IsoMonth[]> {
+  return database.read((session) => listDependentMonths(session, month));
 }
 
 async function revertMove(transaction: Transaction, receiptId: string): Promise<void> {

@@ -1,3 +1,4 @@
+// Both statements fill the whole table. The triggers append a condition that narrows them.
 const INSERT_CLAIMS = `
 INSERT INTO archived_claims (receipt_id, receipt_index, month, first_month)
 SELECT receipt.value, receipt.key, month, month
@@ -10,6 +11,7 @@ UPDATE archived_claims SET first_month = (
   WHERE claim.receipt_id = archived_claims.receipt_id
 )`;
 
+// There is no DELETE trigger: only deleteAllRows removes archive rows, and it empties this table.
 export const CREATE_ARCHIVED_CLAIMS = `
 CREATE TABLE archived_claims (
   receipt_id TEXT NOT NULL,

@@ -1,4 +1,4 @@
-import { and, eq, inArray, isNull, lt, ne, or, sql, type SQL } from 'drizzle-orm';
+import { and, eq, gt, inArray, isNull, lt, ne, or, sql, type SQL } from 'drizzle-orm';
 import type { ArchivedClaim } from '../../../domain/archive/MonthArchive';
 import type { IsoMonth } from '../../../domain/calendar/IsoMonth';
 import type { Cents } from '../../../domain/money/Cents';
@@ -58,6 +58,16 @@ export function listMovedReceiptClaims(
     .from(receipts)
     .where(and(eq(receipts.month, month), isNull(receipts.deletedAt), ne(CLAIM_MONTH, month)))
     .orderBy(receipts.order);
+}
+
+/** Returns the later archived months that omit a receipt because it counts in `month`. */
+export async function listDependentMonths(session: Session, month: IsoMonth): Promise<IsoMonth[]> {
+  const rows = await session.orm
+    .selectDistinct({ month: archivedClaims.month })
+    .from(archivedClaims)
+    .where(and(eq(archivedClaims.firstMonth, month), gt(archivedClaims.month, month)))
+    .orderBy(archivedClaims.month);
+  return rows.map((row) => row.month);
 }
 
 /** Returns the claims of earlier months on the receipts in the snapshot of `month`. */

@@ -16,9 +16,12 @@ beforeEach(async () => {
   await renderPreview({ receipt: [createReceiptFixture({ month: '2027-03' })] }, context);
 });
 
-it('explains why the receipt is not in the total', async () => {
+it('names the month that claims the receipt', async () => {
   expect(await screen.findByText(BANNER_TITLE)).toBeOnTheScreen();
-  expect(screen.getByLabelText('Total to claim, €0.00')).toBeOnTheScreen();
+});
+
+it('leaves the receipt out of the total', async () => {
+  expect(await screen.findByLabelText('Total to claim, €0.00')).toBeOnTheScreen();
 });
 
 it('disappears when the receipt is kept in the archived month', async () => {

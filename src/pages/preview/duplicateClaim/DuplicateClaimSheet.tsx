@@ -33,7 +33,7 @@ export function DuplicateClaimSheet({
   const keepClaim = useService(keepArchivedClaim);
   const reopenMonth = useReopenMonth(claim.month);
   const archivedMonthName = formatMonth(claim.month, 'withYear');
-  const identifiers = [receipt?.merchant, receipt?.date && formatDate(receipt.date, 'medium')];
+  const subtitleParts = [receipt?.merchant, receipt?.date && formatDate(receipt.date, 'medium')];
 
   async function handleKeep(): Promise<void> {
     onClose();
@@ -49,7 +49,7 @@ export function DuplicateClaimSheet({
     <Sheet
       isOpen={isOpen}
       title={t('preview.duplicateClaim.action')}
-      subtitle={identifiers.filter(Boolean).join(' · ')}
+      subtitle={subtitleParts.filter(Boolean).join(' · ')}
       onClose={onClose}
     >
       <DividedList>
