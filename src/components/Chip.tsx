@@ -1,6 +1,7 @@
 import type { Icon } from 'iconsax-react-nativejs';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 import { createStylesHook } from '../theme/createStylesHook';
 import { DISABLED_OPACITY, RADIUS, SIZE } from '../theme/metrics';
 import { useTheme } from '../theme/useTheme';
@@ -32,12 +33,14 @@ export function Chip({
   const styles = useStyles();
   const backgroundColor = useControlColor();
   const textColor = isSelected ? colors.tones.primary.foreground : colors.text;
+  // Chips are built in a `map`, which passes a new `onPress` on each render.
+  const handlePress = useLatestCallback(onPress);
   return (
     <Touchable
       role={isSelected === undefined ? 'button' : role}
       aria-checked={isSelected}
       disabled={isDisabled}
-      onPress={onPress}
+      onPress={handlePress}
       style={[styles.touchTarget, isDisabled && !isSelected && styles.disabled]}
     >
       <View style={[styles.chip, { backgroundColor }, isSelected && styles.selectedChip]}>

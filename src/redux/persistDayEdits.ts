@@ -24,10 +24,13 @@ export function persistDayEdits(store: AppStore, services: AppServices): () => P
   const { requestRun, waitUntilIdle } = createSerialRunner(storeEdits, crashReporter.captureError);
   const removeListener = lifecycle.addListener('background', requestRun);
   // A stored edit that the user has since saved or cleared must not return at the next launch.
+  let previousEdits = storedEdits;
   const unsubscribe = store.subscribe(() => {
-    if (Object.keys(storedEdits).length > 0) {
+    const { dayEdits } = store.getState();
+    if (dayEdits !== previousEdits && Object.keys(storedEdits).length > 0) {
       requestRun();
     }
+    previousEdits = dayEdits;
   });
   return () => {
     removeListener();

@@ -1,3 +1,5 @@
+import type { IsoDate } from '../domain/calendar/IsoDate';
+import { getMonth } from '../domain/calendar/IsoMonth';
 import type { ResolvedPreferences } from '../services/preferences/preferences';
 import type { Settings } from '../services/settings/loadSettings';
 import type { RootState } from './createAppStore';
@@ -21,4 +23,10 @@ export function selectPreferences(state: RootState): ResolvedPreferences {
 
 export function selectSettings(state: RootState): Settings {
   return requireLoaded(getQueryData(selectSettingsResult(state)));
+}
+
+/** Returns a date with an unsaved edit. The edits of an archived month wait until it is reopened. */
+export function selectUnsavedDate(state: RootState): IsoDate | undefined {
+  const { archivedMonths } = selectSettings(state);
+  return Object.keys(state.dayEdits).find((date) => !archivedMonths.includes(getMonth(date)));
 }

@@ -2,7 +2,7 @@ import { PortalHost, PortalProvider } from '@gorhom/portal';
 import { useCallback, useState, type PropsWithChildren, type ReactNode } from 'react';
 import { Column } from '../Stack';
 import { DialogsProvider } from './DialogsProvider';
-import { ModalContext } from './ModalContext';
+import { IsModalOpenContext, ModalContext } from './ModalContext';
 import { ToastHost } from './ToastHost';
 
 /** Draws sheets, dialogs and toasts above `children`. */
@@ -19,7 +19,7 @@ export function OverlayProvider({ children }: PropsWithChildren): ReactNode {
         <DialogsProvider>
           {/* Otherwise aria-hidden would create this native view and reparent every screen. */}
           <Column gap={0} isFlexible collapsable={false} aria-hidden={modalCount > 0}>
-            {children}
+            <IsModalOpenContext value={modalCount > 0}>{children}</IsModalOpenContext>
           </Column>
           <PortalHost name="root" />
         </DialogsProvider>

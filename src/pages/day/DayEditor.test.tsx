@@ -211,6 +211,20 @@ it('stays on a day with unsaved input when the date changes', async () => {
   expect(screen.getByLabelText('Hours for Teaching')).toHaveDisplayValue('20');
 });
 
+it('applies a confirmation to its own day when the date has changed', async () => {
+  const context = await renderDayEditor([createDayEntryFixture()]);
+  await pressControl('radio', 'Leave');
+  context.adapters.clock.setTime('2027-03-19T08:00');
+  await emitLifecycleEvent(context, 'foreground');
+
+  await pressButton('Switch');
+  await pressButton('Save');
+
+  expect(await listStoredRecords(context, 'dayEntry')).toMatchObject([
+    { date: '2027-03-18', leaveKind: 'leave' },
+  ]);
+});
+
 it('re-renders only the row and the totals on a stepper tap', async () => {
   await renderDayEditor();
   // The first tap also makes the day a draft.

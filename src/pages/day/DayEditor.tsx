@@ -5,6 +5,7 @@ import { Screen } from '../../components/screen/Screen';
 import type { IsoDate } from '../../domain/calendar/IsoDate';
 import { getMonth } from '../../domain/calendar/IsoMonth';
 import { getDayEntry, type DayEntry } from '../../domain/day/DayEntry';
+import { useIsFirstRender } from '../../hooks/useIsFirstRender';
 import { useIsMonthArchived } from '../../hooks/useIsMonthArchived';
 import { useLocalization } from '../../hooks/useLocalization';
 import { getQueryData } from '../../redux/getQueryData';
@@ -38,7 +39,8 @@ export function DayEditor({ date, isPushed = false, onChangeDate }: DayEditorPro
     [days, date, isReadOnly],
   );
   // The form follows in a background render, so that a pushed editor starts to slide in at once.
-  const isLoading = useDeferredValue(!days, !days || isPushed);
+  const isOpening = useIsFirstRender() && isPushed;
+  const hasDays = useDeferredValue(days !== undefined);
 
   const changeDate = useLatestCallback(async (newDate: IsoDate): Promise<boolean> => {
     Keyboard.dismiss();
@@ -61,7 +63,7 @@ export function DayEditor({ date, isPushed = false, onChangeDate }: DayEditorPro
           />
         }
         footer={days && !isReadOnly && <DayActions />}
-        isLoading={isLoading}
+        isLoading={isOpening || !hasDays}
       >
         {days && <DayForm days={days} onChangeDate={changeDate} />}
       </Screen>

@@ -1,6 +1,7 @@
 import Add from 'iconsax-react-nativejs/dist/cjs/Add';
 import type { ReactNode } from 'react';
 import { shallowEqual } from 'react-redux';
+import useLatestCallback from 'use-latest-callback';
 import { ListCard } from '../../components/Card';
 import { TextButton } from '../../components/TextButton';
 import { HoursStepper } from '../../components/form/HoursStepper';
@@ -20,13 +21,16 @@ function CategoryRow({ category: { id, name, color } }: { category: NamedCategor
   const text = useEditValue(
     ({ day, hoursTexts }) => hoursTexts[id] ?? formatPlainNumber(getCategoryHours(day.hours, id)),
   );
+  const handleChangeText = useLatestCallback((newText: string) =>
+    updateEdit((edit) => setHoursText(edit, id, newText)),
+  );
   return (
     <HoursStepper
       name={name}
       color={color}
       text={text}
       isReadOnly={isReadOnly}
-      onChangeText={(newText) => updateEdit((edit) => setHoursText(edit, id, newText))}
+      onChangeText={handleChangeText}
     />
   );
 }

@@ -1,4 +1,5 @@
 import { memo, type ReactNode } from 'react';
+import useLatestCallback from 'use-latest-callback';
 import { LeaveKindPicker } from '../../components/day/LeaveKindPicker';
 import type { LeaveKind } from '../../domain/day/DayEntry';
 import { hasWorkValues, setLeaveKind } from '../../domain/day/editDay';
@@ -13,7 +14,7 @@ export const LeaveKindControl = memo(function LeaveKindControl(): ReactNode {
   const { getEdit, overwriteDay } = useDayEdit();
   const currentKind = useEditValue(({ day }) => day.leaveKind);
 
-  async function handleChange(leaveKind: LeaveKind): Promise<void> {
+  const handleChange = useLatestCallback(async (leaveKind: LeaveKind): Promise<void> => {
     if (leaveKind === currentKind) {
       return;
     }
@@ -28,7 +29,7 @@ export const LeaveKindControl = memo(function LeaveKindControl(): ReactNode {
     if (isConfirmed) {
       overwriteDay((day) => setLeaveKind(day, leaveKind));
     }
-  }
+  });
 
   return <LeaveKindPicker value={currentKind} isDisabled={isReadOnly} onChange={handleChange} />;
 });

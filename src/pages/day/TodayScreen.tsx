@@ -1,10 +1,12 @@
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
-import { useEffect, useEffectEvent, useRef, useState, type ReactNode } from 'react';
+import { useContext, useEffect, useEffectEvent, useRef, useState, type ReactNode } from 'react';
+import { IsModalOpenContext } from '../../components/overlay/ModalContext';
 import { useAppSelector, useAppStore } from '../../hooks/useAppStore';
 import { useLifecycleEvent } from '../../hooks/useLifecycleEvent';
 import type { TabParamList } from '../../navigation/TabParamList';
+import { selectUnsavedDate } from '../../redux/selectors';
 import { selectToday } from '../../redux/slices/calendarSlice';
-import { selectDayEdit, selectFirstEditedDate } from '../../redux/slices/dayEditsSlice';
+import { selectDayEdit } from '../../redux/slices/dayEditsSlice';
 import { DayEditor } from './DayEditor';
 
 export function TodayScreen({
@@ -13,12 +15,13 @@ export function TodayScreen({
   const store = useAppStore();
   const today = useAppSelector(selectToday);
   // An edit exists at launch only when it could not be saved before the app ended.
-  const [date, setDate] = useState(() => selectFirstEditedDate(store.getState()) ?? today);
+  const [date, setDate] = useState(() => selectUnsavedDate(store.getState()) ?? today);
   const shownToday = useRef(today);
+  const isModalOpen = useContext(IsModalOpenContext);
 
-  /** Does nothing while the open day has unsaved input, so that midnight never replaces it. */
+  /** Keeps a day that has unsaved input or an open dialog, so that midnight never replaces it. */
   function showToday(): void {
-    if (!selectDayEdit(store.getState(), date)) {
+    if (!isModalOpen && !selectDayEdit(store.getState(), date)) {
       shownToday.current = today;
       setDate(today);
     }

@@ -57,6 +57,17 @@ describe('after a restart', () => {
     expect(screen.getByText('20 April 2027')).toBeOnTheScreen();
   });
 
+  it('shows the input once its archived month is reopened', async () => {
+    const context = await leaveAppWithInvalidDay();
+    await seedRecords(context, { monthArchive: [createMonthArchiveFixture({ month: '2027-03' })] });
+    await restartApp(context);
+
+    await pressButton(/Reopen/);
+    await pressButton('Reopen month');
+
+    expect(screen.getByLabelText('Hours for Teaching')).toHaveDisplayValue('7.3');
+  });
+
   it('does not bring back input that the user has corrected', async () => {
     const context = await leaveAppWithInvalidDay();
     await enterText('Hours for Teaching', '7.5');

@@ -1,5 +1,4 @@
 import { createContext } from 'react';
-import useLatestCallback from 'use-latest-callback';
 import type { DayEdit } from '../../domain/day/DayEdit';
 import type { DayEntry, DayStatus } from '../../domain/day/DayEntry';
 import { hasSameContent } from '../../domain/day/editDay';
@@ -50,11 +49,14 @@ export function useEditValue<Value>(
   return useAppSelector((state) => selectValue(selectCurrentEdit(state, openDay)), isEqual);
 }
 
-/** The actions keep their identity, so that a save or a new date re-renders only what changed. */
+/** The actions apply to the day of this render, even after an `await` during which it changes. */
 export function useDayEdit(): DayEditActions {
   const store = useAppStore();
   const openDay = useOpenDay();
-  const getEdit = useLatestCallback(() => selectCurrentEdit(store.getState(), openDay));
+
+  function getEdit(): DayEdit {
+    return selectCurrentEdit(store.getState(), openDay);
+  }
 
   function updateEdit(applyChange: (edit: DayEdit) => DayEdit): void {
     const edit = applyChange(getEdit());

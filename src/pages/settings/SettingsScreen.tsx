@@ -1,4 +1,4 @@
-import { useDeferredValue, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { Header } from '../../components/screen/Header';
 import { Screen } from '../../components/screen/Screen';
 import { useLocalization } from '../../hooks/useLocalization';
@@ -11,16 +11,11 @@ import { ReimbursementSection } from './ReimbursementSection';
 export function SettingsScreen(): ReactNode {
   const { t } = useLocalization();
   const isSyncEnabled = useSyncStatus().state !== 'off';
-  // The sections follow in a background render, so that the tab changes at once.
-  const isLoading = useDeferredValue(false, true);
   const subtitle = t(
     isSyncEnabled ? 'settings.home.storedAndSynced' : 'settings.home.storedLocally',
   );
   return (
-    <Screen
-      header={<Header title={t('common.tabs.Settings')} subtitle={subtitle} />}
-      isLoading={isLoading}
-    >
+    <Screen header={<Header title={t('common.tabs.Settings')} subtitle={subtitle} />}>
       <ActivitySection />
       <ReimbursementSection />
       <AppSection />

@@ -1,9 +1,10 @@
-import { useDeferredValue, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { AppText } from '../../components/AppText';
 import { ListCard } from '../../components/Card';
 import { ListRow } from '../../components/ListRow';
 import { Section } from '../../components/Section';
 import type { MonthSummary } from '../../domain/report/YearSummary';
+import { useIsFirstRender } from '../../hooks/useIsFirstRender';
 import { useLocalization } from '../../hooks/useLocalization';
 import { capitalizeFirstLetter } from '../../i18n/capitalizeFirstLetter';
 
@@ -11,11 +12,11 @@ import { capitalizeFirstLetter } from '../../i18n/capitalizeFirstLetter';
 export function MonthTotalsSection({ months }: { months: MonthSummary[] }): ReactNode {
   const { t, formatAmount, formatDistance, formatHours, formatMonth } = useLocalization();
   // The section starts below the screen's edge, so it renders after the charts.
-  const isDeferred = useDeferredValue(false, true);
+  const isFirstRender = useIsFirstRender();
   const activeMonths = months.filter(
     ({ hours, km, grandTotal }) => hours > 0 || km > 0 || grandTotal > 0,
   );
-  if (isDeferred || activeMonths.length === 0) {
+  if (isFirstRender || activeMonths.length === 0) {
     return null;
   }
   return (

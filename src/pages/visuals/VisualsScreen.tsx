@@ -3,6 +3,7 @@ import { SegmentedControl } from '../../components/SegmentedControl';
 import { BackHeader } from '../../components/screen/BackHeader';
 import { Screen } from '../../components/screen/Screen';
 import { getYear } from '../../domain/calendar/IsoMonth';
+import { useIsFirstRender } from '../../hooks/useIsFirstRender';
 import { useLocalization } from '../../hooks/useLocalization';
 import { capitalizeFirstLetter } from '../../i18n/capitalizeFirstLetter';
 import type { ScreenProps } from '../../navigation/RootParamList';
@@ -18,7 +19,7 @@ export function VisualsScreen({ route }: ScreenProps<'Visuals'>): ReactNode {
   const [period, setPeriod] = useState<(typeof PERIODS)[number]>('month');
   const [year, setYear] = useState(getYear(month));
   // The charts follow in a background render, so that the screen starts to slide in at once.
-  const isLoading = useDeferredValue(false, true);
+  const isLoading = useIsFirstRender();
   const chartPeriod = useDeferredValue(period);
   const monthName = capitalizeFirstLetter(formatMonth(month, 'withYear'));
   return (

@@ -25,9 +25,8 @@ export const dayEditsSlice = createSlice({
   },
   selectors: {
     selectDayEdit: (state, date: IsoDate) => state[date],
-    selectFirstEditedDate: (state): IsoDate | undefined => Object.keys(state)[0],
   },
 });
 
 export const { setDayEdit, removeDayEdit, clearDayEdits } = dayEditsSlice.actions;
-export const { selectDayEdit, selectFirstEditedDate } = dayEditsSlice.selectors;
+export const { selectDayEdit } = dayEditsSlice.selectors;

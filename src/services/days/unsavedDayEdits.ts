@@ -1,11 +1,9 @@
-import { getMonth } from '../../domain/calendar/IsoMonth';
 import type { DayEdit } from '../../domain/day/DayEdit';
 import {
   readDeviceSetting,
   updateDeviceSetting,
   type DeviceSetting,
 } from '../../infrastructure/database/deviceSettings';
-import { listArchivedMonths } from '../../infrastructure/database/repositories/archiveRepository';
 import type { ServiceContext } from '../ServiceContext';
 
 const UNSAVED_DAY_EDITS_SETTING: DeviceSetting<{ edits: DayEdit[] }> = {
@@ -13,13 +11,11 @@ const UNSAVED_DAY_EDITS_SETTING: DeviceSetting<{ edits: DayEdit[] }> = {
   defaultValue: { edits: [] },
 };
 
-/** Omits the edits of archived months, which can be neither shown nor saved. */
-export function loadUnsavedDayEdits({ database }: ServiceContext): Promise<DayEdit[]> {
-  return database.read(async (session) => {
-    const { edits } = await readDeviceSetting(session, UNSAVED_DAY_EDITS_SETTING);
-    const archivedMonths = edits.length > 0 ? await listArchivedMonths(session) : [];
-    return edits.filter(({ day }) => !archivedMonths.includes(getMonth(day.date)));
-  });
+export async function loadUnsavedDayEdits({ database }: ServiceContext): Promise<DayEdit[]> {
+  const { edits } = await database.read((session) =>
+    readDeviceSetting(session, UNSAVED_DAY_EDITS_SETTING),
+  );
+  return edits;
 }
 
 export function storeUnsavedDayEdits(
