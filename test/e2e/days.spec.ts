@@ -1,3 +1,4 @@
+import { stallDatabase } from '../../dev/screenshots/deviceFaults';
 import { openApp, restartApp } from './support/phoneActions';
 import { enterText, getField, openTab, pressButton } from './support/screenActions';
 import { expect, test } from './support/test';
@@ -115,6 +116,18 @@ test('a long press selects days for the multi-day sheet', async ({ page }) => {
   await pressButton(page, 'Apply to 2 days');
 
   await expect(page.getByRole('button', { name: /2[23] March 2027, Draft/ })).toHaveCount(2);
+});
+
+test('a day of the previous month takes no tap under the new title', async ({ page }) => {
+  await openApp(page, 'onboarded');
+  await openTab(page, 'Month');
+  const dayCell = page.getByRole('button', { name: /10 March/ });
+  await dayCell.waitFor();
+  await stallDatabase(page);
+
+  await pressButton(page, 'Next month');
+
+  await expect(dayCell.click({ timeout: 3_000 })).rejects.toThrow('intercepts pointer events');
 });
 
 test('a usual day is logged and checked in two taps from launch', async ({ page }) => {

@@ -7,6 +7,7 @@ export function ListScreen<Item>({
   header,
   footer,
   isLoading,
+  isStale,
   ...listProps
 }: LoadableScreenProps & FlashListProps<Item>): ReactNode {
   return (
@@ -14,6 +15,7 @@ export function ListScreen<Item>({
       header={header}
       footer={footer}
       isLoading={isLoading}
+      isStale={isStale}
       renderContent={({ contentStyle, onScroll }) => (
         <FlashList
           keyboardShouldPersistTaps="handled"

@@ -7,11 +7,11 @@ import { ScreenFrame, type LoadableScreenProps } from './ScreenFrame';
 /** A screen whose children scroll in one column and avoid the keyboard. */
 export function Screen({
   children,
-  ...chromeProps
+  ...frameProps
 }: PropsWithChildren<LoadableScreenProps>): ReactNode {
   return (
     <ScreenFrame
-      {...chromeProps}
+      {...frameProps}
       renderContent={({ contentStyle, keyboardOffset, onScroll }) => (
         <KeyboardAwareScrollView
           onScroll={onScroll}

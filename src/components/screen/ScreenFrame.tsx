@@ -1,7 +1,7 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { LinearGradient } from 'expo-linear-gradient';
 import { useContext, useState, type ReactNode } from 'react';
-import { View, type ScrollViewProps, type ViewStyle } from 'react-native';
+import { StyleSheet, View, type ScrollViewProps, type ViewStyle } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStylesHook } from '../../theme/createStylesHook';
@@ -21,6 +21,8 @@ export interface ScreenChromeProps {
 export interface LoadableScreenProps extends ScreenChromeProps {
   /** Shows only the header, which renders in a fraction of the time of a scroll view or a list. */
   isLoading?: boolean;
+  /** The content is still that of the previous month, so only the header takes touches. */
+  isStale?: boolean;
 }
 
 interface ContentLayout {
@@ -50,6 +52,7 @@ export function ScreenFrame({
   header,
   footer,
   isLoading,
+  isStale,
   renderContent,
 }: ScreenFrameProps): ReactNode {
   const { colors } = useTheme();
@@ -71,7 +74,7 @@ export function ScreenFrame({
   return (
     <View style={styles.screen}>
       <GradientBackground />
-      <View style={[COLUMN_STYLE, { paddingTop: insets.top }]}>{header}</View>
+      <View style={[COLUMN_STYLE, styles.header, { paddingTop: insets.top }]}>{header}</View>
       <View style={[styles.headerLine, isScrolled && styles.visibleHeaderLine]} />
       {isLoading ? (
         <LoadingState />
@@ -104,12 +107,14 @@ export function ScreenFrame({
           </View>
         </KeyboardStickyView>
       )}
+      {isStale && <View collapsable={false} style={StyleSheet.absoluteFill} />}
     </View>
   );
 }
 
 const useStyles = createStylesHook((colors) => ({
   screen: { flex: 1, overflow: 'hidden', backgroundColor: colors.background },
+  header: { zIndex: 1 },
   headerLine: { height: 1, marginTop: -1, opacity: 0.3 },
   visibleHeaderLine: { backgroundColor: colors.outline },
   footer: { position: 'absolute', right: 0, bottom: 0, left: 0, pointerEvents: 'box-none' },

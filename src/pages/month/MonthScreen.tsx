@@ -44,6 +44,7 @@ export function MonthScreen(): ReactNode {
       header={header}
       footer={!isArchived && <MonthActions onChangeMode={setMode} />}
       isLoading={!monthDays}
+      isStale={monthDays?.month !== month}
     >
       {monthDays && <MonthCalendar {...monthDays} selection={selection} />}
     </Screen>

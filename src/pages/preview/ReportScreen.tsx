@@ -47,8 +47,9 @@ export function ReportScreen({ month, header }: ReportScreenProps): ReactNode {
   // The previous month's report stays on screen until that of `month` has loaded.
   const isArchived = useIsMonthArchived(preview?.report.month ?? month);
   const items = preview ? listReportItems(preview.report) : [];
+  const isStale = Boolean(preview && preview.report.month !== month);
   // Every state is a ListScreen, so that the header keeps its focus when the month changes.
-  const screenProps = { ...LIST_PROPS, header, data: [] };
+  const screenProps = { ...LIST_PROPS, header, isStale, data: [] };
 
   if (preview === undefined) {
     return <ListScreen {...screenProps} isLoading />;

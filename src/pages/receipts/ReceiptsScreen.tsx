@@ -84,6 +84,7 @@ export function ReceiptsScreen(): ReactNode {
         }
         footer={!isArchived && actions}
         isLoading={!monthReceipts}
+        isStale={monthReceipts?.month !== month}
         renderContent={({ contentStyle, onScroll }) =>
           monthReceipts && (
             <ReceiptList
