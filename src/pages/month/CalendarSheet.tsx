@@ -5,7 +5,7 @@ import type { SheetProps } from '../../components/overlay/SheetPanel';
 import { useBottomOffset } from '../../components/screen/useBottomOffset';
 
 const MAX_HEIGHT_RATIO = 0.43;
-/** On a lower screen, a sheet of `MAX_HEIGHT_RATIO` covers the calendar's fifth week. */
+/** On a shorter screen, a sheet of `MAX_HEIGHT_RATIO` covers the calendar's fifth week. */
 const MIN_REGULAR_SCREEN_HEIGHT = 730;
 /** Fits a title, two rows of chips and a button. */
 const COMPACT_CONTENT_HEIGHT = 180;

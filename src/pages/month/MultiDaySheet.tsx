@@ -37,6 +37,12 @@ export function MultiDaySheet({ isOpen, monthName, days, onClose }: MultiDayShee
   const showUndoToast = useUndoToast();
   const isCompact = useIsSheetCompact();
   const [chosenAction, setChosenAction] = useState<DayAction>();
+  // Each selection starts on the default action, because an earlier choice can be scrolled away.
+  const [wasOpen, setWasOpen] = useState(isOpen);
+  if (isOpen !== wasOpen) {
+    setWasOpen(isOpen);
+    setChosenAction(isOpen ? undefined : chosenAction);
+  }
   const action: DayAction = chosenAction ?? templates[0] ?? { kind: 'leave' };
   const dates = days.map((day) => day.date);
   const count = dates.length;
