@@ -50,5 +50,5 @@ export function AppText({
 const styles = StyleSheet.create({
   text: { flexShrink: 1 },
   tabular: { fontVariant: ['tabular-nums'] },
-  flexible: { flex: 1 },
+  flexible: { flex: 1, minWidth: 0 },
 });

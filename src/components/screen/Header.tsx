@@ -23,6 +23,8 @@ export function Header({ title, subtitle, leading, children }: HeaderProps): Rea
   const variant = leading ? 'pushedTitle' : 'title';
   const isFitting =
     estimateTextWidth(title, variant) + FIXED_WIDTH + (children ? CONTROLS_WIDTH : 0) <= width;
+  // A second line would break a single word.
+  const isSingleWord = !title.includes(' ');
   return (
     <Row style={styles.header}>
       {leading}
@@ -30,7 +32,8 @@ export function Header({ title, subtitle, leading, children }: HeaderProps): Rea
         <AppText
           role="heading"
           variant={isFitting ? variant : 'section'}
-          numberOfLines={2}
+          numberOfLines={isSingleWord ? 1 : 2}
+          adjustsFontSizeToFit={isSingleWord}
           maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
         >
           {title}
