@@ -3,12 +3,14 @@ import { copyFile, mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { createWorker, OEM, PSM, type Worker } from 'tesseract.js';
+import type { TextFragment } from '../../src/domain/recognition/layout/TextFragment';
+import { splitIntoFragments } from './splitIntoFragments';
 
 // Each model also reads its script's other languages, and each added one slows down noisy photos.
 const LANGUAGES = ['fra', 'deu', 'ukr'];
 
 export interface ImageTextReader {
-  readText(image: Buffer): Promise<string>;
+  readText(image: Buffer): Promise<TextFragment[]>;
   close(): Promise<void>;
 }
 
@@ -37,8 +39,12 @@ export function createImageTextReader(): ImageTextReader {
   return {
     async readText(image) {
       workerStartup ??= startWorker();
-      const { data } = await (await workerStartup).recognize(image, { rotateAuto: true });
-      return data.text;
+      const worker = await workerStartup;
+      const { data } = await worker.recognize(image, { rotateAuto: true }, { blocks: true });
+      return (data.blocks ?? [])
+        .flatMap(({ paragraphs }) => paragraphs)
+        .flatMap(({ lines }) => lines)
+        .flatMap(splitIntoFragments);
     },
     async close() {
       await (await workerStartup)?.terminate();

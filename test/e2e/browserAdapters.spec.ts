@@ -1,3 +1,4 @@
+import { joinFragmentsIntoRows } from '../../src/domain/recognition/layout/joinFragmentsIntoRows';
 import { createNodeCryptography } from '../support/adapters/createNodeCryptography';
 import { openApp, restartApp } from './support/phoneActions';
 import { getButton, openTab, pressButton } from './support/screenActions';
@@ -9,6 +10,13 @@ async function countStoredReceipts() {
   const [[rowCount]] = await connection.executeQuery('SELECT count(*) FROM receipts', []);
   const fileNames = await fileStorage.listFileNames(fileStorage.getDocumentUri('receipts'));
   return { rowCount, fileCount: fileNames.length };
+}
+
+async function recognizeDrawnReceipt() {
+  const { adapters, drawReceiptImage } = window.mensioPreview;
+  const imageUrl = drawReceiptImage(['LIBRAIRIE DU PARC', '17/03/2027\t14:32', 'TOTAL\t40,00']);
+  const jpegUri = await adapters.imageProcessor.convertToJpeg(imageUrl, { maxPixelCount: 4e6 });
+  return adapters.recognizer.readImageText(jpegUri);
 }
 
 test('the preview keeps its records and files across a reload', async ({ page }) => {
@@ -30,14 +38,23 @@ test('loading the empty data set erases the records and files', async ({ page })
 test('the recognizer reads a converted receipt image', async ({ page }) => {
   await openApp(page);
 
-  const lines = await page.evaluate(async () => {
-    const { adapters, drawReceiptImage } = window.mensioPreview;
-    const imageUrl = drawReceiptImage(['LIBRAIRIE DU PARC', '17/03/2027\t14:32', 'TOTAL\t40,00']);
-    const jpegUri = await adapters.imageProcessor.convertToJpeg(imageUrl, { maxPixelCount: 4e6 });
-    return adapters.recognizer.readImageText(jpegUri);
-  });
+  const fragments = await page.evaluate(recognizeDrawnReceipt);
 
-  expect(lines).toEqual(['LIBRAIRIE DU PARC', '17/03/2027 14:32', 'TOTAL 40,00']);
+  expect(fragments.map(({ text }) => text)).toEqual([
+    'LIBRAIRIE DU PARC',
+    '17/03/2027',
+    '14:32',
+    'TOTAL',
+    '40,00',
+  ]);
+});
+
+test('the recognizer returns positions that restore the rows', async ({ page }) => {
+  await openApp(page);
+
+  const rows = joinFragmentsIntoRows(await page.evaluate(recognizeDrawnReceipt));
+
+  expect(rows).toEqual(['LIBRAIRIE DU PARC', '17/03/2027 14:32', 'TOTAL 40,00']);
 });
 
 test('a rendered PDF has a readable text layer', async ({ page }) => {

@@ -56,6 +56,14 @@ it.each([createPhotoFile(), createPdfFile()])('suggests the fields of $name', as
   expect(await listReceiptsWhenIdle()).toMatchObject([RECOGNIZED_RECEIPT]);
 });
 
+it('pairs the labels and amounts of a photo by their positions', async () => {
+  const lines = ['TOTAL\t12,40', 'ESPECES\t50,00', 'MERCI DE VOTRE VISITE', 'A BIENTOT'];
+
+  await importFiles(context, [createPhotoFile(lines)]);
+
+  expect(await listReceiptsWhenIdle()).toMatchObject([{ invoiceAmount: 1240 }]);
+});
+
 it('leaves the fields empty when the photo has no text', async () => {
   await importFiles(context, [createPhotoFile([])]);
 

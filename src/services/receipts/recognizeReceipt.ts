@@ -1,6 +1,7 @@
 import { toIsoDate } from '../../domain/calendar/IsoDate';
 import { applySuggestion } from '../../domain/receipt/applySuggestion';
 import { isPdfPath } from '../../domain/receipt/receiptFiles';
+import { joinFragmentsIntoRows } from '../../domain/recognition/layout/joinFragmentsIntoRows';
 import { suggestReceiptFields } from '../../domain/recognition/suggestReceiptFields';
 import { findRecord } from '../../infrastructure/database/readRecords';
 import { listArchivedMonths } from '../../infrastructure/database/repositories/archiveRepository';
@@ -22,7 +23,7 @@ async function readFileContent(
   { recognizer, fileStorage, crashReporter }: DeviceAdapters,
   imagePath: string | null,
 ): Promise<FileContent> {
-  function handleFailure(error: unknown): string[] {
+  function handleFailure(error: unknown): never[] {
     crashReporter.captureError(error);
     return [];
   }
@@ -34,11 +35,11 @@ async function readFileContent(
   if (isPdfPath(imagePath)) {
     return { lines: await recognizer.readPdfText(uri).catch(handleFailure), qrCodes: [] };
   }
-  const [lines, qrCodes] = await Promise.all([
+  const [fragments, qrCodes] = await Promise.all([
     recognizer.readImageText(uri).catch(handleFailure),
     recognizer.readQrCodes(uri).catch(handleFailure),
   ]);
-  return { lines, qrCodes };
+  return { lines: joinFragmentsIntoRows(fragments), qrCodes };
 }
 
 /**

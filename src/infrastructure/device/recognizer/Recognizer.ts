@@ -1,6 +1,8 @@
+import type { TextFragment } from '../../../domain/recognition/layout/TextFragment';
+
 export interface Recognizer {
-  /** Returns lines on iOS and multi-line blocks on Android, in no guaranteed order. */
-  readImageText(imageUri: string): Promise<string[]>;
+  /** Returns fragments in no guaranteed order. A label and its amount are usually separate. */
+  readImageText(imageUri: string): Promise<TextFragment[]>;
   /** Returns the lines of the PDF's text layer; empty for a scanned PDF. */
   readPdfText(pdfUri: string): Promise<string[]>;
   readQrCodes(imageUri: string): Promise<string[]>;
