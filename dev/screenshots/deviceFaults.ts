@@ -47,7 +47,8 @@ export function stallRecognition(page: Page): Promise<void> {
 export function setRecognizedLines(page: Page, lines: string[]): Promise<void> {
   return page.evaluate((recognizedLines) => {
     const { recognizer } = window.mensioPreview.adapters;
-    recognizer.readImageText = async () => recognizedLines;
+    recognizer.readImageText = async () =>
+      recognizedLines.map((text) => ({ text, cornerPoints: [] }));
     recognizer.readPdfText = async () => recognizedLines;
   }, lines);
 }

@@ -4,6 +4,7 @@ import type { ClaimRules } from '../../src/domain/receipt/claimedAmount';
 import type { ProgressOptions } from '../../src/services/Progress';
 import { importReceipts } from '../../src/services/receipts/importReceipts';
 import type { SelectedFile } from './adapters/createFakeFilePicker';
+import { createTextFragments } from './adapters/createFakeRecognizer';
 import { createImageBytes, createPdfBytes } from './adapters/fakeDocuments';
 import type { TestContext } from './createTestContext';
 import { createCategoryFixture, createRatePeriodFixture } from './fixtures';
@@ -71,7 +72,7 @@ export function suspendRecognition({ adapters }: TestContext) {
   const startPromise = new Promise<void>((resolve) => {
     jest.spyOn(adapters.recognizer, 'readImageText').mockImplementationOnce(() => {
       resolve();
-      return linesPromise;
+      return linesPromise.then(createTextFragments);
     });
   });
   return { startPromise, finishRecognition };

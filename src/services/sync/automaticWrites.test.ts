@@ -1,3 +1,4 @@
+import { createTextFragments } from '../../../test/support/adapters/createFakeRecognizer';
 import {
   createDayEntryFixture,
   createDayTypeFixture,
@@ -38,7 +39,8 @@ describe('recognition', () => {
   const confirmOnTablet = () => confirmReceipt(tablet, RECEIPT.id, CONFIRMED_FIELDS);
 
   beforeEach(async () => {
-    jest.spyOn(phone.adapters.recognizer, 'readImageText').mockResolvedValue(BOOKSHOP_LINES);
+    const fragments = createTextFragments(BOOKSHOP_LINES);
+    jest.spyOn(phone.adapters.recognizer, 'readImageText').mockResolvedValue(fragments);
     await phone.saveReceiptWithFile(RECEIPT);
     await syncInOrder(phone, tablet);
   });
