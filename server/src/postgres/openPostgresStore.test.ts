@@ -57,7 +57,7 @@ it('finds stored records through an index when the statistics describe a small t
   const [row] = await executeSql(
     database.url,
     `SELECT pg_stat_get_xact_numscans('records'::regclass) AS "sequentialScanCount"
-      FROM accounts, save_records(token_hash, 1, 1000000, 0, ROW('record-0', '{4000000000000}', '', '{0,0}'))`,
+      FROM accounts, save_records(token_hash, 1, 1000000, 0, 'record-0', '{4000000000000}', '', '{0,0}')`,
   );
 
   expect(row).toEqual({ sequentialScanCount: '0' });

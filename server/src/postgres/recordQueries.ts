@@ -30,10 +30,10 @@ function formatIntegerArray(values: number[]): string {
 }
 
 /**
- * Returns the fields of the SQL type `pushed_page`. They are not arrays, whose elements pg would
+ * Returns the last four arguments of `save_records`. They are not arrays, whose elements pg would
  * escape one by one. No valid id contains a comma.
  */
-function listPageFields(records: StoredRecord[]): unknown[] {
+function listRecordArguments(records: StoredRecord[]): unknown[] {
   const payloads = records.map(({ payload }) => payload);
   const payloadOffsets = [0];
   let byteCount = 0;
@@ -58,8 +58,14 @@ export function saveRecords(
 ): Promise<{ accountId: string }> {
   return callSqlFunction(pool, {
     name: 'save-records',
-    text: 'SELECT save_records($1, $2, $3, $4, ROW($5, $6, $7, $8)) AS "accountId"',
-    values: [tokenHash, Date.now(), quotaBytes, ROW_OVERHEAD_BYTES, ...listPageFields(records)],
+    text: 'SELECT save_records($1, $2, $3, $4, $5, $6, $7, $8) AS "accountId"',
+    values: [
+      tokenHash,
+      Date.now(),
+      quotaBytes,
+      ROW_OVERHEAD_BYTES,
+      ...listRecordArguments(records),
+    ],
   });
 }
 
