@@ -80,6 +80,19 @@ it('logs a failed push without its token or payload', async () => {
   expect(log).not.toContain(client.token);
 });
 
+it('logs the method, path and status of a request', async () => {
+  const entries = [];
+  const logger = { stream: { write: (line) => entries.push(JSON.parse(line)) } };
+  const client = createProtocolClient(await startServer({ logger }));
+
+  await client.pushRecords([]);
+
+  expect(entries.at(-1)).toMatchObject({
+    req: { method: 'POST', url: '/sync' },
+    res: { statusCode: 200 },
+  });
+});
+
 it('finishes a request in progress when it closes', async () => {
   const store = {
     ...createMemoryStore(),

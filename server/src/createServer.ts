@@ -1,5 +1,6 @@
 import rateLimit from '@fastify/rate-limit';
 import Fastify, {
+  LogController,
   type FastifyError,
   type FastifyInstance,
   type FastifyReply,
@@ -36,6 +37,22 @@ function handleError(
   return { code: 'INTERNAL_ERROR', message: 'Internal server error' };
 }
 
+async function logResponse(request: FastifyRequest, reply: FastifyReply): Promise<void> {
+  request.log.info(
+    { req: request, res: reply, responseTime: reply.elapsedTime },
+    'request completed',
+  );
+}
+
+/** Decodes a body at once, which is faster than Fastify's decoding of each chunk. */
+function addJsonParser(server: FastifyInstance): void {
+  // The routes copy named fields and never merge a body, so it needs no scan for prototype keys.
+  const parseJson = server.getDefaultJsonParser('ignore', 'ignore');
+  server.addContentTypeParser('application/json', { parseAs: 'buffer' }, (request, body, done) =>
+    parseJson(request, body.toString(), done),
+  );
+}
+
 /** A connection that is busy when shutdown begins would otherwise delay it until keep-alive ends. */
 function disableKeepAliveOnClose(server: FastifyInstance): void {
   let isClosing = false;
@@ -56,9 +73,8 @@ export function createServer(
 ): FastifyInstance {
   const server = Fastify({
     ...fastifyOptions,
-    // The routes copy named fields and never merge a body, so these two scans of it are needless.
-    onProtoPoisoning: 'ignore',
-    onConstructorPoisoning: 'ignore',
+    // logResponse writes one line for each request, after the response.
+    logController: new LogController({ disableRequestLogging: true }),
     bodyLimit: MAX_BODY_BYTES,
     requestTimeout: REQUEST_TIMEOUT_MS,
     ajv: { customOptions: { coerceTypes: false } },
@@ -67,7 +83,9 @@ export function createServer(
   });
   // Otherwise a DELETE from a client that always sends a JSON content type fails to parse.
   server.addHttpMethod('DELETE', { hasBody: false, overrideExisting: true });
+  addJsonParser(server);
   server.setErrorHandler(handleError);
+  server.addHook('onResponse', logResponse);
   server.addHook('onClose', () => store.close());
   disableKeepAliveOnClose(server);
 

@@ -12,8 +12,10 @@ import { callSqlFunction } from './callSqlFunction';
 
 // The first record is always returned, so that a cursor can pass a record of any size.
 // `changed_at > 0` selects the partial index records_by_change_time.
+// Base64 is shorter than the hexadecimal text of a bytea, and faster to decode.
 const SELECT_PAGE = `
-  SELECT id, updated_at AS "updatedAt", changed_at AS "changedAt", payload
+  SELECT id, updated_at AS "updatedAt", changed_at AS "changedAt",
+    encode(payload, 'base64') AS payload
   FROM (
     SELECT *, sum(octet_length(payload))
       OVER (ORDER BY changed_at ROWS UNBOUNDED PRECEDING) AS running_bytes
@@ -24,6 +26,8 @@ const SELECT_PAGE = `
   ) AS candidates
   WHERE running_bytes <= greatest(${MAX_PAGE_DECODED_BYTES}, octet_length(payload))
   ORDER BY changed_at`;
+
+type RecordRow = Omit<ChangedRecord, 'payload'> & { payload: string };
 
 function formatIntegerArray(values: number[]): string {
   return `{${values.join(',')}}`;
@@ -74,7 +78,8 @@ export async function selectRecordPage(
   account: Account,
   since: number,
 ): Promise<RecordPage> {
-  const { rows: records } = await pool.query<ChangedRecord>(SELECT_PAGE, [account.id, since]);
+  const { rows } = await pool.query<RecordRow>(SELECT_PAGE, [account.id, since]);
+  const records = rows.map((row) => ({ ...row, payload: Buffer.from(row.payload, 'base64') }));
   const lastRecord = records.at(-1);
   return {
     accountId: account.publicId,

@@ -9,9 +9,12 @@ import type { StoredRecord, SyncStore } from '../SyncStore';
 import { InvalidRequestError } from '../errors';
 import { PULL_SCHEMA, PUSH_SCHEMA } from './schemas';
 
+const MIN_DAYS_PER_MONTH = 28;
+
 /** `Date` reads 30 February as a day in March. */
 function isCalendarDate(isoDate: string): boolean {
-  return new Date(isoDate).getUTCDate() === Number(isoDate.slice(-2));
+  const dayOfMonth = Number(isoDate.slice(-2));
+  return dayOfMonth <= MIN_DAYS_PER_MONTH || new Date(isoDate).getUTCDate() === dayOfMonth;
 }
 
 function parseTime(isoTime: string): number {
