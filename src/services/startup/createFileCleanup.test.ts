@@ -34,3 +34,16 @@ describe('the exports directory', () => {
     expect(context.adapters.fileStorage.files.size).toBe(1);
   });
 });
+
+it('deletes an orphaned file when the app goes to the background', async () => {
+  const context = await createTestContext();
+  const { fileStorage, lifecycle } = context.adapters;
+  await fileStorage.writeBytes(fileStorage.getDocumentUri('receipts/a.jpg'), new Uint8Array(1));
+  const task = createFileCleanup(context);
+  task.start();
+
+  lifecycle.emitEvent('background');
+  await task.stop();
+
+  expect(fileStorage.files.size).toBe(0);
+});

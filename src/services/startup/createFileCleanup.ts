@@ -3,13 +3,10 @@ import type { ServiceContext } from '../ServiceContext';
 import { EXPORTS_DIRECTORY } from '../files/createTemporaryUri';
 import { deleteOrphanedFiles } from '../files/deleteOrphanedFiles';
 
-/** Listing ten years of receipts would delay the first screen. */
-const LAUNCH_DELAY_MS = 15_000;
-
-/** Removes the exports of earlier runs at launch, and orphaned files shortly afterwards. */
+/** Removes the exports of earlier runs at launch, and orphaned files when the user first leaves. */
 export function createFileCleanup(context: ServiceContext): BackgroundTask {
-  const { crashReporter, fileStorage } = context.adapters;
-  let timeout: ReturnType<typeof setTimeout> | undefined;
+  const { crashReporter, fileStorage, lifecycle } = context.adapters;
+  let removeListener: (() => void) | undefined;
   let exportsDeletion: Promise<void> | undefined;
   return {
     start() {
@@ -17,13 +14,14 @@ export function createFileCleanup(context: ServiceContext): BackgroundTask {
       exportsDeletion ??= fileStorage
         .deleteDirectory(fileStorage.getCacheUri(EXPORTS_DIRECTORY))
         .catch(crashReporter.captureError);
-      timeout = setTimeout(
-        () => deleteOrphanedFiles(context).catch(crashReporter.captureError),
-        LAUNCH_DELAY_MS,
-      );
+      // In the foreground, listing ten years of receipts would delay a tap.
+      removeListener = lifecycle.addListener('background', () => {
+        removeListener?.();
+        deleteOrphanedFiles(context).catch(crashReporter.captureError);
+      });
     },
     async stop() {
-      clearTimeout(timeout);
+      removeListener?.();
       await exportsDeletion;
       await context.database.storedFilesMutex.waitForUnlock();
     },
