@@ -16,7 +16,8 @@ export function TabLayout({ children }: PropsWithChildren): ReactNode {
   const isFocused = useIsFocused();
   return (
     <LocalizationContext value={isFocused ? localization : deferredLocalization}>
-      {isOpening ? <GradientBackground /> : children}
+      <GradientBackground />
+      {!isOpening && children}
     </LocalizationContext>
   );
 }

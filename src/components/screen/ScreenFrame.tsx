@@ -72,8 +72,9 @@ export function ScreenFrame({
   const keyboardOffset = FIELD_ERROR_HEIGHT + (hasTabBar ? 0 : footerHeight + FADE_HEIGHT);
 
   return (
-    <View style={styles.screen}>
-      <GradientBackground />
+    <View style={[styles.screen, !hasTabBar && styles.opaque]}>
+      {/* TabLayout draws the background of a tab. */}
+      {!hasTabBar && <GradientBackground />}
       <View style={[COLUMN_STYLE, styles.header, { paddingTop: insets.top }]}>{header}</View>
       <View style={[styles.headerLine, isScrolled && styles.visibleHeaderLine]} />
       {isLoading ? (
@@ -113,7 +114,8 @@ export function ScreenFrame({
 }
 
 const useStyles = createStylesHook((colors) => ({
-  screen: { flex: 1, overflow: 'hidden', backgroundColor: colors.background },
+  screen: { flex: 1, overflow: 'hidden' },
+  opaque: { backgroundColor: colors.background },
   header: { zIndex: 1 },
   headerLine: { height: 1, marginTop: -1, opacity: 0.3 },
   visibleHeaderLine: { backgroundColor: colors.outline },
