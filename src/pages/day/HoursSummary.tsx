@@ -1,5 +1,5 @@
 import ElementPlus from 'iconsax-react-nativejs/dist/cjs/ElementPlus';
-import type { ReactNode } from 'react';
+import { useDeferredValue, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { AppText } from '../../components/AppText';
@@ -32,8 +32,10 @@ export function HoursSummary({
 }: HoursSummaryProps): ReactNode {
   const { t, formatHours } = useLocalization();
   const { width } = useSafeAreaFrame();
-  const entries = useEditValue(({ day }) => day.hours);
+  // The tapped row renders before the totals.
+  const entries = useDeferredValue(useEditValue(({ day }) => day.hours));
   const totalHours = sumHours(entries);
+  const weekHours = useDeferredValue(otherDaysHours) + totalHours;
   const labels =
     t('common.leaveKind.none') + t('common.leaveKind.leave') + t('common.leaveKind.recovery');
   const fitsBesideRing = estimateTextWidth(labels, 'captionStrong') + FIXED_ROW_WIDTH <= width;
@@ -49,7 +51,7 @@ export function HoursSummary({
                 {t('day.hours')}
               </AppText>
               <AppText variant="caption" tone="neutral">
-                {t('day.weekTotal', { hours: formatHours(otherDaysHours + totalHours) })}
+                {t('day.weekTotal', { hours: formatHours(weekHours) })}
               </AppText>
             </Column>
             {onAddCategory && (
