@@ -1,10 +1,8 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useMemo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import useLatestCallback from 'use-latest-callback';
 import { ArchivedMonthBanner } from '../../components/ArchivedMonthBanner';
 import type { IsoDate } from '../../domain/calendar/IsoDate';
-import { listMonthDates } from '../../domain/calendar/IsoMonth';
-import { getDayEntry } from '../../domain/day/DayEntry';
 import { planScheduledDays } from '../../domain/schedule/planScheduledDays';
 import { useIsMonthArchived } from '../../hooks/useIsMonthArchived';
 import { useLocalization } from '../../hooks/useLocalization';
@@ -24,11 +22,7 @@ interface MonthCalendarProps extends MonthDays {
   selection: DaySelection;
 }
 
-export function MonthCalendar({
-  month,
-  days: storedDays,
-  selection,
-}: MonthCalendarProps): ReactNode {
+export function MonthCalendar({ month, days, selection }: MonthCalendarProps): ReactNode {
   const { formatMonth } = useLocalization();
   const navigation = useAppNavigation();
   const isFocused = useIsFocused();
@@ -42,10 +36,6 @@ export function MonthCalendar({
     isSelecting ? toggleDates([date]) : navigation.navigate('Day', { date }),
   );
 
-  const days = useMemo(
-    () => listMonthDates(month).map((date) => getDayEntry(storedDays, date)),
-    [month, storedDays],
-  );
   const toggledDays = days.filter(({ date }) => toggledDates.includes(date));
   const daysToFill = planScheduledDays(days, usualWeek).filter(
     ({ date }) => !toggledDates.includes(date),

@@ -5,10 +5,12 @@ import { Header } from '../../components/screen/Header';
 import { MonthSwitcher } from '../../components/screen/MonthSwitcher';
 import { Screen } from '../../components/screen/Screen';
 import { getYear } from '../../domain/calendar/IsoMonth';
+import { planScheduledDays } from '../../domain/schedule/planScheduledDays';
 import { useIsMonthArchived } from '../../hooks/useIsMonthArchived';
 import { useLocalization } from '../../hooks/useLocalization';
 import { useMonthDays } from '../../hooks/useMonthDays';
 import { useSelectedMonth } from '../../hooks/useSelectedMonth';
+import { useUsualWeek } from '../../hooks/useUsualWeek';
 import { capitalizeFirstLetter } from '../../i18n/capitalizeFirstLetter';
 import { MonthActions } from './MonthActions';
 import { MonthCalendar } from './MonthCalendar';
@@ -22,11 +24,14 @@ export function MonthScreen(): ReactNode {
   const isArchived = useIsMonthArchived(monthDays?.month ?? month);
   const selection = useDaySelection();
   const { mode, setMode } = selection;
+  const usualWeek = useUsualWeek();
+  const hasDaysToFill = planScheduledDays(monthDays?.days ?? [], usualWeek).length > 0;
+  const hasHint = mode === 'select' || (mode === 'fill' && hasDaysToFill);
 
   const header = (
     <Header
       title={capitalizeFirstLetter(formatMonth(month, 'long'))}
-      subtitle={mode === 'browse' ? String(getYear(month)) : t(`month.hint.${mode}`)}
+      subtitle={hasHint ? t(`month.hint.${mode}`) : String(getYear(month))}
     >
       {mode === 'browse' ? (
         <MonthSwitcher />

@@ -34,7 +34,8 @@ export function UncheckedDaysScreen({
   // A checked row stays in place, so that a double tap cannot reach the row below it.
   const [checkedDates, setCheckedDates] = useState<IsoDate[]>([]);
   const listedDays = useMonthDays(month)?.days.filter(
-    (day) => day.status === 'draft' || checkedDates.includes(day.date),
+    (day) =>
+      day.status === 'draft' || (day.status === 'checked' && checkedDates.includes(day.date)),
   );
   const draftDays = listedDays?.filter((day) => day.status === 'draft');
   const header = (
