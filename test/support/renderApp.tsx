@@ -1,4 +1,5 @@
 import { act, configure, fireEvent, render, screen } from '@testing-library/react-native';
+import { unstable_IdlePriority, unstable_scheduleCallback } from 'scheduler';
 import { App } from '../../App';
 import { updatePreferences } from '../../src/services/preferences/preferences';
 import { createTestContext, type TestContext } from './createTestContext';
@@ -15,11 +16,17 @@ beforeEach(() => {
 /** Exceeds the longest chain of renders and queries, each of which takes one event loop turn. */
 const SETTLE_TURN_COUNT = 30;
 
+/** A background render takes more event loop turns on a slower machine, so it is awaited. */
+function waitForScheduledRenders() {
+  return new Promise((resolve) => unstable_scheduleCallback(unstable_IdlePriority, resolve));
+}
+
 /** Runs `action` and waits for the renders, queries and writes that follow from it. */
 export async function runAndSettle(action: () => unknown) {
   act(() => void action());
   for (let turn = 0; turn < SETTLE_TURN_COUNT; turn++) {
     await new Promise(setImmediate);
+    await waitForScheduledRenders();
   }
 }
 
