@@ -11,6 +11,13 @@ export interface ZipEntry {
   readBytes(): Promise<Uint8Array>;
 }
 
+/** The work between two turns of the event loop. */
+interface TimeSlice {
+  startTime: number;
+  /** Requested at the start, so that its timer is already due at the end. */
+  nextTurn: Promise<unknown>;
+}
+
 interface ZipEncoder {
   stream: JSZip.JSZipStreamHelper<Uint8Array>;
   /** Output that is not written yet. jszip emits a whole entry at once, after its checksum. */
@@ -19,7 +26,7 @@ interface ZipEncoder {
   inputResolvers: ((bytes: Uint8Array) => void)[];
   isFinished: boolean;
   error: Error | null;
-  sliceStartTime: number;
+  timeSlice: TimeSlice | null;
 }
 
 /**
@@ -47,7 +54,7 @@ function startEncoder(entryNames: string[], modifiedAt: number): ZipEncoder {
     inputResolvers,
     isFinished: false,
     error: null,
-    sliceStartTime: performance.now(),
+    timeSlice: null,
   };
   encoder.stream
     .on('data', (chunk) => encoder.chunks.push(chunk))
@@ -61,11 +68,19 @@ function waitForImmediate(): Promise<void> {
   return new Promise((resolve) => setImmediate(resolve));
 }
 
+function ensureTimeSlice(encoder: ZipEncoder): TimeSlice {
+  encoder.timeSlice ??= {
+    startTime: performance.now(),
+    nextTurn: yieldToEventLoop().then(() => (encoder.timeSlice = null)),
+  };
+  return encoder.timeSlice;
+}
+
 async function yieldAfterTimeSlice(encoder: ZipEncoder, signal?: AbortSignal): Promise<void> {
-  if (performance.now() - encoder.sliceStartTime >= TIME_SLICE_MS) {
+  const { startTime, nextTurn } = ensureTimeSlice(encoder);
+  if (performance.now() - startTime >= TIME_SLICE_MS) {
     encoder.stream.pause();
-    await yieldToEventLoop();
-    encoder.sliceStartTime = performance.now();
+    await nextTurn;
     encoder.stream.resume();
     // resume takes effect in the next setImmediate, and would undo a pause made before then.
     await waitForImmediate();
@@ -109,6 +124,8 @@ export async function writeZip(
     modifiedAt,
   );
   for (const [index, entry] of entries.entries()) {
+    // Reading an entry counts towards the slice.
+    ensureTimeSlice(encoder);
     const resolveInput = encoder.inputResolvers.shift();
     resolveInput?.(await entry.readBytes());
     await writeNextOutput(encoder, writer, signal);
