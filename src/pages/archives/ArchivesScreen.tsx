@@ -2,7 +2,6 @@ import FolderOpen from 'iconsax-react-nativejs/dist/cjs/FolderOpen';
 import type { ReactNode } from 'react';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
-import { LoadingState } from '../../components/LoadingState';
 import { BackHeader } from '../../components/screen/BackHeader';
 import { Screen } from '../../components/screen/Screen';
 import { groupArchivesByYear } from '../../domain/archive/groupArchivesByYear';
@@ -34,8 +33,8 @@ export function ArchivesScreen(): ReactNode {
           subtitle={count ? t('archives.monthCount', { count }) : undefined}
         />
       }
+      isLoading={archives === undefined}
     >
-      {archives === undefined && <LoadingState />}
       {count === 0 && (
         <EmptyState
           icon={FolderOpen}

@@ -4,7 +4,6 @@ import { StyleSheet } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { CardSegment } from '../../components/CardSegment';
 import { EmptyState } from '../../components/EmptyState';
-import { LoadingState } from '../../components/LoadingState';
 import { BackHeader } from '../../components/screen/BackHeader';
 import { ListScreen } from '../../components/screen/ListScreen';
 import { Screen } from '../../components/screen/Screen';
@@ -20,15 +19,13 @@ export function CorrectionRulesScreen(): ReactNode {
 
   if (!rules?.length) {
     return (
-      <Screen header={header}>
-        {rules ? (
+      <Screen header={header} isLoading={!rules}>
+        {rules && (
           <EmptyState
             icon={Magicpen}
             title={t('receipts.rules.emptyTitle')}
             message={t('receipts.rules.emptyMessage')}
           />
-        ) : (
-          <LoadingState />
         )}
       </Screen>
     );

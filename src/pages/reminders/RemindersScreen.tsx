@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { LoadingState } from '../../components/LoadingState';
 import { BackHeader } from '../../components/screen/BackHeader';
 import { Screen } from '../../components/screen/Screen';
 import { useLocalization } from '../../hooks/useLocalization';
@@ -11,8 +10,8 @@ export function RemindersScreen(): ReactNode {
   const { t } = useLocalization();
   const settings = getQueryData(useReminderSettingsQuery());
   return (
-    <Screen header={<BackHeader title={t('reminders.title')} />}>
-      {settings ? <ReminderOptions settings={settings} /> : <LoadingState />}
+    <Screen header={<BackHeader title={t('reminders.title')} />} isLoading={!settings}>
+      {settings && <ReminderOptions settings={settings} />}
     </Screen>
   );
 }

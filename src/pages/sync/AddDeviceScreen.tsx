@@ -8,7 +8,6 @@ import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { EmptyState } from '../../components/EmptyState';
-import { LoadingState } from '../../components/LoadingState';
 import { Section } from '../../components/Section';
 import { BackHeader } from '../../components/screen/BackHeader';
 import { Screen } from '../../components/screen/Screen';
@@ -33,16 +32,14 @@ export function AddDeviceScreen(): ReactNode {
 
   if (!details) {
     return (
-      <Screen header={header}>
-        {details === null ? (
+      <Screen header={header} isLoading={details === undefined}>
+        {details === null && (
           <EmptyState
             icon={Key}
             tone="warning"
             title={t('sync.state.paused')}
             message={t('sync.reasons.keyMissing')}
           />
-        ) : (
-          <LoadingState />
         )}
       </Screen>
     );

@@ -5,7 +5,6 @@ import { ListCard } from '../../components/Card';
 import { EmptyState } from '../../components/EmptyState';
 import { IconButton } from '../../components/IconButton';
 import { ListRow } from '../../components/ListRow';
-import { LoadingState } from '../../components/LoadingState';
 import { Column, Row } from '../../components/Stack';
 import { DAY_APPEARANCE } from '../../components/day/dayAppearance';
 import { BackHeader } from '../../components/screen/BackHeader';
@@ -54,11 +53,7 @@ export function UncheckedDaysScreen({
   }
 
   if (!listedDays || !draftDays) {
-    return (
-      <Screen header={header}>
-        <LoadingState />
-      </Screen>
-    );
+    return <Screen header={header} isLoading />;
   }
   if (draftDays.length === 0) {
     return (

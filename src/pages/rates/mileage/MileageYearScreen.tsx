@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 import { object } from 'yup';
-import { LoadingState } from '../../../components/LoadingState';
 import { FormScreen } from '../../../components/form/FormScreen';
 import { createAmountSchema, createDecimalSchema } from '../../../components/form/inputSchemas';
 import { readAmount, readDecimal } from '../../../components/form/readInputValues';
@@ -38,11 +37,7 @@ export function MileageYearScreen({ route }: ScreenProps<'MileageYear'>): ReactN
   }
 
   if (!summary) {
-    return (
-      <Screen header={<BackHeader {...headerProps} />}>
-        <LoadingState />
-      </Screen>
-    );
+    return <Screen header={<BackHeader {...headerProps} />} isLoading />;
   }
 
   const { mileageYear } = summary;
